@@ -1,0 +1,17 @@
+export { default as browse } from './browse.json';
+export { default as buildUps } from './buildUps.json';
+export { default as chalkboard } from './chalkboard.json';
+export { default as common } from './common.json';
+export { default as compare } from './compare.json';
+export { default as feedback } from './feedback.json';
+export { default as following } from './following.json';
+export { default as hub } from './hub.json';
+export { default as network } from './network.json';
+export { default as players } from './players.json';
+export { default as preMatch } from './preMatch.json';
+export { default as saved } from './saved.json';
+export { default as secondScreen } from './secondScreen.json';
+export { default as settings } from './settings.json';
+export { default as share } from './share.json';
+export { default as subscribe } from './subscribe.json';
+export { default as timeline } from './timeline.json';

@@ -1,0 +1,5 @@
+import type { PlatformServices } from '../types';
+
+export function createDeviceServices(): PlatformServices {
+  return {};
+}
