@@ -29,7 +29,7 @@ export const fixedColours = {
   ink: '#14181c',
   yellowCard: '#facc15',
   redCard: '#f0384c',
-  shadow: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.6)',
 } as const;
 
 const darkColours = {
