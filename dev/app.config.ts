@@ -2,10 +2,13 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import appConfig from '../app.config';
+import { baseConfig } from '../app.config';
+
+/** Describes the dev entry point to Metro. Native projects, and their icons, come from the root's config. */
+const { icon, ios, android, plugins, ...sharedConfig } = baseConfig;
 
 const config: ExpoConfig = {
-  ...appConfig,
+  ...sharedConfig,
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single' },
 };
