@@ -19,15 +19,22 @@ export const baseConfig: ExpoConfig = {
   icon: './assets/icon.png',
   backgroundColor: BACKGROUND_COLOUR,
   userInterfaceStyle: 'automatic',
-  // Android's manifest cannot tell phones from tablets, so the app locks phones to portrait as it starts.
-  orientation: 'default',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     // Without this an iPad refuses Second Screen's landscape lock.
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
+    // Android's manifest cannot tell phones from tablets, so there `applyDefaultOrientation` does this.
+    infoPlist: {
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+      'UISupportedInterfaceOrientations~ipad': [
+        'UIInterfaceOrientationPortrait',
+        'UIInterfaceOrientationPortraitUpsideDown',
+        'UIInterfaceOrientationLandscapeLeft',
+        'UIInterfaceOrientationLandscapeRight',
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -54,7 +61,9 @@ export const baseConfig: ExpoConfig = {
       'expo-media-library',
       {
         savePhotosPermission: 'Chalkline adds the images and videos that you choose to save to your photos.',
-        photosPermission: false,
+        // Never requested, but App Store Connect rejects a binary that links PhotoKit's read calls without it.
+        photosPermission:
+          'Chalkline only adds the images and videos that you save. It never reads your photos.',
         granularPermissions: [],
       },
     ],
