@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import type { Services } from '@/services/types';
+
+import { App } from '../App';
+import { fakeBilling } from './billing/fakeBilling';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Each set of services loads only on its own platform. */
+function createPlatformServices() {
+  if (Platform.OS === 'web') {
+    return (
+      require('./services/browserServices') as typeof import('./services/browserServices')
+    ).createBrowserServices();
+  }
+  return (require('@/services/device') as typeof import('@/services/device')).createDeviceServices();
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+/** The server runs on the machine that serves the bundle. */
+function getServerUrl(): string {
+  const bundlerUrl = Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`;
+  return `http://${new URL(bundlerUrl).hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}`;
+}
+
+const services: Services = { ...createPlatformServices(), serverUrl: getServerUrl(), billing: fakeBilling };
+
+registerRootComponent(() => createElement(App, { services }));

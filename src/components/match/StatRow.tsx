@@ -1,0 +1,117 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii, spacing } from '@/config/theme';
+import { createStyles } from '@/context/ThemeContext';
+import type { TeamColours } from '@/utils/teamColours';
+
+import { Figure, Text } from '../ui';
+
+interface StatRowProps {
+  label: string;
+  /** Null shows a dash. */
+  left: number | null;
+  right: number | null;
+  leftColours: TeamColours;
+  rightColours: TeamColours;
+  formatValue?: (value: number) => string;
+}
+
+/** Value, label, value over a split bar. The higher value sits in a pill of its colour. */
+export const StatRow = memo(function StatRow({
+  label,
+  left,
+  right,
+  leftColours,
+  rightColours,
+  formatValue = String,
+}: StatRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const leftText = left === null ? '–' : formatValue(left);
+  const rightText = right === null ? '–' : formatValue(right);
+  const isLevel = leftText === rightText || left === null || right === null;
+  const isLeftAhead = !isLevel && left > right;
+  const isRightAhead = !isLevel && right > left;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('common.statRow', { label, left: leftText, right: rightText })}
+      style={styles.row}
+    >
+      <View style={styles.values}>
+        <View style={styles.leftValue}>
+          <StatValue text={leftText} pillColours={isLeftAhead ? leftColours : undefined} />
+        </View>
+        <Text variant="caption" align="center" numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.rightValue}>
+          <StatValue text={rightText} pillColours={isRightAhead ? rightColours : undefined} />
+        </View>
+      </View>
+      <SplitBar
+        left={left ?? 0}
+        right={right ?? 0}
+        leftColour={leftColours.fill}
+        rightColour={rightColours.fill}
+      />
+    </View>
+  );
+});
+
+function StatValue({ text, pillColours }: { text: string; pillColours?: TeamColours }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={pillColours && [styles.pill, { backgroundColor: pillColours.fill }]}>
+      <Figure size={17} colour={pillColours?.onFill}>
+        {text}
+      </Figure>
+    </View>
+  );
+}
+
+interface SplitBarProps {
+  left: number;
+  right: number;
+  leftColour: string;
+  rightColour: string;
+  height?: number;
+}
+
+/** Two bars in proportion to their values, the shorter one dimmed. Negative values count as zero. */
+export function SplitBar({ left, right, leftColour, rightColour, height = 4 }: SplitBarProps): ReactElement {
+  const styles = useStyles();
+  const total = Math.max(left, 0) + Math.max(right, 0);
+  if (total === 0) return <View style={[styles.bar, styles.emptyBar, { height }]} />;
+  const leftShare = Math.max(left, 0) / total;
+  return (
+    <View style={[styles.bars, { height }]}>
+      <View
+        style={[styles.bar, left < right && styles.dim, { flex: leftShare, backgroundColor: leftColour }]}
+      />
+      <View
+        style={[
+          styles.bar,
+          right < left && styles.dim,
+          { flex: 1 - leftShare, backgroundColor: rightColour },
+        ]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colours }) => ({
+  row: { gap: 5 },
+  values: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  leftValue: { minWidth: 48, alignItems: 'flex-start' },
+  rightValue: { minWidth: 48, alignItems: 'flex-end' },
+  label: { flex: 1 },
+  pill: { minWidth: 30, alignItems: 'center', paddingHorizontal: spacing.sm, borderRadius: radii.full },
+  bars: { flexDirection: 'row', gap: 3 },
+  bar: { borderRadius: radii.full },
+  emptyBar: { backgroundColor: colours.muted },
+  dim: { opacity: 0.45 },
+}));

@@ -1,0 +1,50 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { hideAsync } from 'expo-splash-screen';
+import { useMemo, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { ErrorFallback, ToastHost } from '@/components/ui';
+import { fonts, type Theme } from '@/config/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { useEntitlementChecks } from '@/hooks/useEntitlementChecks';
+
+import { linking } from './linking';
+import { RootStack } from './RootStack';
+
+function buildNavigationTheme({ isDark, colours }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    colors: {
+      primary: colours.primary,
+      background: colours.background,
+      card: colours.surface,
+      text: colours.text,
+      border: colours.border,
+      notification: colours.danger,
+    },
+    fonts: {
+      regular: { fontFamily: fonts.regular, fontWeight: 'normal' },
+      medium: { fontFamily: fonts.medium, fontWeight: 'normal' },
+      bold: { fontFamily: fonts.semibold, fontWeight: 'normal' },
+      heavy: { fontFamily: fonts.bold, fontWeight: 'normal' },
+    },
+  };
+}
+
+/** The screens, and everything that runs or appears on top of all of them. */
+export function Navigation(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  useEntitlementChecks();
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme} onReady={() => void hideAsync()}>
+      <ErrorBoundary FallbackComponent={ErrorFallback} onError={() => void hideAsync()}>
+        <BottomSheetModalProvider>
+          <RootStack />
+        </BottomSheetModalProvider>
+      </ErrorBoundary>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './types';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['chalkline://'],
+  config: {
+    // A screen opened by a link has the tabs beneath it, so that Back leads somewhere.
+    initialRouteName: 'Main',
+    screens: {
+      Main: {
+        screens: {
+          Matches: {
+            initialRouteName: 'Competitions' as never,
+            screens: { Competitions: '', Fixtures: 'competitions/:competitionId' },
+          },
+          Saved: 'saved',
+          Settings: 'settings',
+        },
+      },
+      Match: 'matches/:matchId',
+      PlayerDetail: 'matches/:matchId/players/:playerId',
+      SecondScreen: 'matches/:matchId/second-screen',
+      Subscribe: 'subscribe',
+      Feedback: 'feedback',
+    },
+  },
+};
