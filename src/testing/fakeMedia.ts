@@ -1,0 +1,35 @@
+/** Media services that record their calls. `fileUris` holds the temporary files that exist. */
+export function createFakeMedia() {
+  const fileUris = new Set<string>();
+  let captureCount = 0;
+  return {
+    fileUris,
+    viewCapture: {
+      captureView: jest.fn(async (_view: unknown, format: string) => {
+        captureCount += 1;
+        const uri = `file:///captures/${captureCount}.${format}`;
+        fileUris.add(uri);
+        return uri;
+      }),
+      releaseCapture: (uri: string) => void fileUris.delete(uri),
+    },
+    videoEncoder: {
+      start: jest.fn(async (outputUri: string, _settings: unknown) => void fileUris.add(outputUri)),
+      appendFrames: jest.fn(async (_imageUri: string, _frameCount: number) => {}),
+      finish: jest.fn(async () => {}),
+      cancel: jest.fn(async () => {}),
+    },
+    exportDirectory: {
+      prepareFile: (fileName: string) => `file:///exports/${fileName}`,
+      copyFile: jest.fn(async (_sourceUri: string, uri: string) => void fileUris.add(uri)),
+      deleteFiles: () => {
+        fileUris.forEach((uri) => uri.startsWith('file:///exports/') && fileUris.delete(uri));
+      },
+    },
+    shareSheet: { shareFile: jest.fn(async (_file: unknown) => {}) },
+    photoLibrary: {
+      requestPermission: jest.fn(async () => true),
+      saveFile: jest.fn(async (_file: unknown) => {}),
+    },
+  };
+}
