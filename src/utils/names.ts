@@ -1,0 +1,20 @@
+const ABBREVIATION_LENGTH = 3;
+const CLUB_AFFIXES = new Set(['FC', 'AFC', 'CF', 'SC', 'SV', 'AC', 'AS', 'CD', 'FK', 'SK']);
+/** Han, kana and Hangul characters are about twice as wide as Latin capitals. */
+const WIDE_SCRIPT = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+
+/** Up to three capitals for a shield: "France" gives FRA, and "Man City" gives MCI. */
+export function abbreviateName(name: string): string {
+  const words = name
+    .toUpperCase()
+    .split(/[\s.'’-]+/)
+    .filter((word) => word !== '' && !CLUB_AFFIXES.has(word) && !/^\d+$/.test(word));
+  const [firstWord = name.toUpperCase(), secondWord] = words;
+  const letters = secondWord ? [...[...firstWord].slice(0, 1), ...secondWord] : [...firstWord];
+  return letters.slice(0, WIDE_SCRIPT.test(firstWord) ? 1 : ABBREVIATION_LENGTH).join('');
+}
+
+/** The name without its initials or first word: "L. Modrić" gives Modrić, "Kevin De Bruyne" De Bruyne. */
+export function getSurname(playerName: string): string {
+  return playerName.replace(/^(?:(?:\S+\.\s+)+|\S+\s+)(?=\S)/, '');
+}
