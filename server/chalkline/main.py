@@ -1,0 +1,62 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic.alias_generators import to_camel
+
+from chalkline import health
+from chalkline.config import Settings, load_settings
+from chalkline.database import open_database
+from chalkline.errors import ERROR_RESPONSES, add_error_handlers
+from chalkline.facts.router import router as facts_router
+from chalkline.matches.changes import CHECK_INTERVAL_SECONDS, ChangeWatcher
+from chalkline.matches.response_cache import ResponseCache
+from chalkline.matches.router import router as matches_router
+from chalkline.scheduling import Scheduler
+
+BYTES_PER_MEGABYTE = 1024 * 1024
+
+
+@asynccontextmanager
+async def run_services(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    async with AsyncExitStack() as stack:
+        session_factory = await stack.enter_async_context(open_database(settings.database_url))
+        scheduler = Scheduler()
+        stack.push_async_callback(scheduler.stop)
+
+        watcher = ChangeWatcher(session_factory)
+        await watcher.load_latest_revision()
+        await scheduler.repeat_job(watcher.check_for_changes, CHECK_INTERVAL_SECONDS)
+
+        app.state.session_factory = session_factory
+        app.state.change_watcher = watcher
+        app.state.response_cache = ResponseCache(
+            session_factory, watcher, settings.response_cache_megabytes * BYTES_PER_MEGABYTE
+        )
+        yield
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = FastAPI(
+        title="Chalkline",
+        version="1.0.0",
+        lifespan=run_services,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    app.state.settings = settings
+    add_error_handlers(app)
+    # No route uses cookies, so another origin gains nothing that it could not request directly.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["GET", "HEAD", "POST"], expose_headers=["Retry-After"]
+    )
+    # Routes are tried in order, so the most requested come first.
+    app.include_router(matches_router)
+    app.include_router(facts_router)
+    app.include_router(health.router)
+    return app
+
+
+app = create_app(load_settings())

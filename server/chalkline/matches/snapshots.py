@@ -1,0 +1,146 @@
+"""Reads matches as they were `delay_seconds` ago. Every response that holds a match is built from a snapshot."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from pydantic import TypeAdapter
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from chalkline.clock import get_current_time
+from chalkline.matches.enums import IN_PLAY_STATUSES
+from chalkline.matches.models import CompetitionRow, EventRow, MatchRow, MatchState, PastMatchStateRow, TeamRow
+from chalkline.matches.schemas import Competition, Match, PossessionSample, Team
+
+STALE_AFTER = timedelta(minutes=30)
+
+possession_adapter = TypeAdapter(list[PossessionSample])
+
+
+@dataclass(frozen=True)
+class MatchSnapshot:
+    match: Match
+    home_share_by_minute: dict[str, float]
+    is_backfilled: bool
+    # When a change that is already stored becomes visible at this delay.
+    expires_at: datetime | None
+
+    def serialize_possession(self) -> bytes:
+        samples = [
+            PossessionSample(match_id=self.match.id, minute=int(minute), home_share=home_share)
+            for minute, home_share in self.home_share_by_minute.items()
+        ]
+        return possession_adapter.dump_json(samples)
+
+
+def build_match(row: MatchRow, state: MatchState, competition: CompetitionRow, teams: dict[str, Team]) -> Match:
+    return Match(
+        id=row.id,
+        competition_id=row.competition_id,
+        competition=Competition(
+            id=competition.id,
+            name=competition.name,
+            country=competition.country,
+            coverage_level=competition.coverage_level,
+            season_id=row.season_id,
+            season_label=row.season_label,
+        ),
+        kickoff_utc=row.kickoff_utc,
+        venue=row.venue,
+        home_team_id=row.home_team_id,
+        away_team_id=row.away_team_id,
+        home_team=teams[row.home_team_id],
+        away_team=teams[row.away_team_id],
+        log_id=row.log_id,
+        lineup_version=row.lineup_version,
+        status=state.status,
+        minute=state.minute,
+        period=state.period,
+        home_score=state.home_score,
+        away_score=state.away_score,
+        home_shootout_score=state.home_shootout_score,
+        away_shootout_score=state.away_shootout_score,
+        last_event_seq=state.last_event_seq,
+        updated_at=state.updated_at,
+        fetched_at=state.updated_at,
+        is_stale=state.status in IN_PLAY_STATUSES and get_current_time() - state.updated_at >= STALE_AFTER,
+    )
+
+
+async def load_past_states(
+    session: AsyncSession, match_ids: Sequence[str], instant: datetime
+) -> dict[str, PastMatchStateRow]:
+    """Return the state at `instant` of each of `match_ids` that has changed since."""
+    first_replaced = (
+        select(PastMatchStateRow.match_id, func.min(PastMatchStateRow.revision).label("revision"))
+        .where(col(PastMatchStateRow.match_id).in_(match_ids), PastMatchStateRow.replaced_at > instant)
+        .group_by(col(PastMatchStateRow.match_id))
+        .subquery()
+    )
+    statement = select(PastMatchStateRow).where(
+        PastMatchStateRow.match_id == first_replaced.c.match_id, PastMatchStateRow.revision == first_replaced.c.revision
+    )
+    return {state.match_id: state for state in await session.exec(statement)}
+
+
+async def load_snapshots(
+    session: AsyncSession, statement: SelectOfScalar[MatchRow], delay_seconds: int
+) -> list[MatchSnapshot]:
+    rows = (await session.exec(statement)).all()
+    if not rows:
+        return []
+    delay = timedelta(seconds=delay_seconds)
+    # Past states are read after the rows. In the other order, a change between the two reads would not be held back.
+    past_states = await load_past_states(session, [row.id for row in rows], get_current_time() - delay) if delay else {}
+    team_ids = {team_id for row in rows for team_id in (row.home_team_id, row.away_team_id)}
+    team_rows = await session.exec(select(TeamRow).where(col(TeamRow.id).in_(team_ids)))
+    teams = {team.id: Team.model_validate(team) for team in team_rows}
+    competition_ids = {row.competition_id for row in rows}
+    competition_rows = await session.exec(select(CompetitionRow).where(col(CompetitionRow.id).in_(competition_ids)))
+    competitions = {competition.id: competition for competition in competition_rows}
+
+    snapshots = []
+    for row in rows:
+        past_state = past_states.get(row.id)
+        state = past_state or row
+        snapshots.append(
+            MatchSnapshot(
+                match=build_match(row, state, competitions[row.competition_id], teams),
+                home_share_by_minute=state.home_share_by_minute,
+                is_backfilled=row.is_backfilled,
+                expires_at=past_state.replaced_at + delay if past_state else None,
+            )
+        )
+    return snapshots
+
+
+async def load_matches(session: AsyncSession, statement: SelectOfScalar[MatchRow], delay_seconds: int) -> list[Match]:
+    return [snapshot.match for snapshot in await load_snapshots(session, statement, delay_seconds)]
+
+
+async def load_snapshot(session: AsyncSession, match_id: str, delay_seconds: int) -> MatchSnapshot | None:
+    snapshots = await load_snapshots(session, select(MatchRow).where(MatchRow.id == match_id), delay_seconds)
+    return snapshots[0] if snapshots else None
+
+
+async def serialize_update(session: AsyncSession, snapshot: MatchSnapshot, after_seq: int) -> bytes:
+    """Return a `MatchUpdate` as JSON.
+
+    The log only grows, so the events up to the snapshot's `last_event_seq` always agree with its score.
+    """
+    match = snapshot.match
+    payloads: Sequence[str] = ()
+    if after_seq < match.last_event_seq:
+        statement = (
+            select(EventRow.payload)
+            .where(EventRow.match_id == match.id, EventRow.seq > after_seq, EventRow.seq <= match.last_event_seq)
+            .order_by(col(EventRow.seq))
+        )
+        payloads = (await session.exec(statement)).all()
+    return b'{"match":%b,"possession":%b,"events":[%b]}' % (
+        match.model_dump_json().encode(),
+        snapshot.serialize_possession(),
+        ",".join(payloads).encode(),
+    )

@@ -1,0 +1,47 @@
+"""Repeated and background tasks that end with the application's lifespan."""
+
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable, Coroutine
+from typing import Any, TypeVar
+
+from fastapi_utils.tasks import repeat_every
+
+logger = logging.getLogger(__name__)
+
+Result = TypeVar("Result")
+
+
+class Scheduler:
+    def __init__(self) -> None:
+        self._tasks: set[asyncio.Task[Any]] = set()
+        self._is_stopped = False
+
+    def start_task(self, coroutine: Coroutine[Any, Any, Result]) -> asyncio.Task[Result]:
+        task = asyncio.create_task(coroutine)
+        self._tasks.add(task)
+        task.add_done_callback(self._tasks.discard)
+        return task
+
+    async def repeat_job(self, job: Callable[[], Awaitable[object]], interval_seconds: float) -> None:
+        """Run `job` now and `interval_seconds` after each run. An exception is logged and the repetition continues."""
+
+        def log_failure(error: Exception) -> None:
+            logger.error("Repeated job %s failed", job.__qualname__, exc_info=error)
+
+        @repeat_every(seconds=interval_seconds, on_exception=log_failure)
+        async def run_job() -> None:
+            if self._is_stopped:
+                raise asyncio.CancelledError
+            # repeat_every does not return its task, so the task registers itself for stop().
+            if task := asyncio.current_task():
+                self._tasks.add(task)
+            await job()
+
+        await run_job()
+
+    async def stop(self) -> None:
+        self._is_stopped = True
+        for task in self._tasks:
+            task.cancel()
+        await asyncio.gather(*self._tasks, return_exceptions=True)

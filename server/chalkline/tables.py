@@ -1,0 +1,6 @@
+"""Importing this module registers every table in `SQLModel.metadata`."""
+
+# The naming convention in chalkline.database applies only to tables defined after it.
+import chalkline.database
+import chalkline.feed.models
+import chalkline.matches.models  # noqa: F401
