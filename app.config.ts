@@ -68,10 +68,6 @@ export const baseConfig: ExpoConfig = {
       },
     ],
   ],
-  extra: {
-    serverUrl: process.env.CHALKLINE_SERVER_URL?.replace(/\/+$/, ''),
-    supportUrl: process.env.CHALKLINE_SUPPORT_URL,
-  },
 };
 
 /** expo-notifications adds the push entitlement, which local notifications do not need. */
@@ -88,7 +84,9 @@ function assertHttpsServerUrl(serverUrl: string | undefined): void {
 }
 
 export default function createConfig(): ExpoConfig {
+  const serverUrl = process.env.CHALKLINE_SERVER_URL?.replace(/\/+$/, '');
+  const supportUrl = process.env.CHALKLINE_SUPPORT_URL;
   // Expo CLI sets NODE_ENV to production whenever it bundles a release.
-  if (process.env.NODE_ENV === 'production') assertHttpsServerUrl(process.env.CHALKLINE_SERVER_URL);
-  return withoutPushEntitlement(baseConfig);
+  if (process.env.NODE_ENV === 'production') assertHttpsServerUrl(serverUrl);
+  return withoutPushEntitlement({ ...baseConfig, extra: { serverUrl, supportUrl } });
 }

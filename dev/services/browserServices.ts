@@ -1,6 +1,10 @@
 import type { PlatformServices } from '@/services/types';
 
+import { createBrowserMedia } from './browserMedia';
+
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices(): PlatformServices {
-  return {};
+  return {
+    media: createBrowserMedia(),
+  };
 }

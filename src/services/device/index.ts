@@ -1,5 +1,8 @@
 import type { PlatformServices } from '../types';
+import { createDeviceMedia } from './deviceMedia';
 
 export function createDeviceServices(): PlatformServices {
-  return {};
+  return {
+    media: createDeviceMedia(),
+  };
 }

@@ -50,7 +50,9 @@ describe('an image', () => {
 
   it('leaves no file when aborted', async () => {
     const media = createFakeMedia();
-    await expect(renderFile(media, buildRequestAbortedAt(FINAL_FRAME_INDEX, 'image'))).rejects.toThrow('aborted');
+    await expect(renderFile(media, buildRequestAbortedAt(FINAL_FRAME_INDEX, 'image'))).rejects.toThrow(
+      'aborted',
+    );
     expect(media.fileUris.size).toBe(0);
   });
 });

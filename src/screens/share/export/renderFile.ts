@@ -2,7 +2,15 @@ import type { View } from 'react-native';
 
 import type { ExportedFile, MediaServices } from '@/services/media';
 
-import { BIT_RATE, FINAL_FRAME_INDEX, FRAME_COUNT, FRAME_RATE, OUTPUT_SIZES, type Aspect, type MediaKind } from './format';
+import {
+  BIT_RATE,
+  FINAL_FRAME_INDEX,
+  FRAME_COUNT,
+  FRAME_RATE,
+  OUTPUT_SIZES,
+  type Aspect,
+  type MediaKind,
+} from './format';
 
 export interface RenderRequest {
   kind: MediaKind;
@@ -30,7 +38,10 @@ export async function renderFile(media: MediaServices, request: RenderRequest): 
   }
 }
 
-async function renderImage(media: MediaServices, { fileStem, drawFrame }: RenderRequest): Promise<ExportedFile> {
+async function renderImage(
+  media: MediaServices,
+  { fileStem, drawFrame }: RenderRequest,
+): Promise<ExportedFile> {
   const { viewCapture, exportDirectory } = media;
   const uri = exportDirectory.prepareFile(`${fileStem}.png`);
   const imageUri = await viewCapture.captureView(await drawFrame(FINAL_FRAME_INDEX), 'png');
@@ -46,7 +57,11 @@ async function renderVideo(media: MediaServices, request: RenderRequest): Promis
   const { videoEncoder, exportDirectory } = media;
   const uri = exportDirectory.prepareFile(`${request.fileStem}.mp4`);
   try {
-    await videoEncoder.start(uri, { ...OUTPUT_SIZES[request.aspect], frameRate: FRAME_RATE, bitRate: BIT_RATE });
+    await videoEncoder.start(uri, {
+      ...OUTPUT_SIZES[request.aspect],
+      frameRate: FRAME_RATE,
+      bitRate: BIT_RATE,
+    });
     for (let frameIndex = 0; frameIndex <= FINAL_FRAME_INDEX; frameIndex += 1) {
       throwIfAborted(request.signal);
       const frameCount = frameIndex === FINAL_FRAME_INDEX ? FRAME_COUNT - FINAL_FRAME_INDEX : 1;
@@ -60,7 +75,11 @@ async function renderVideo(media: MediaServices, request: RenderRequest): Promis
   return { uri, mimeType: 'video/mp4' };
 }
 
-async function encodeView({ viewCapture, videoEncoder }: MediaServices, view: View, frameCount: number): Promise<void> {
+async function encodeView(
+  { viewCapture, videoEncoder }: MediaServices,
+  view: View,
+  frameCount: number,
+): Promise<void> {
   const imageUri = await viewCapture.captureView(view, 'jpg');
   try {
     await videoEncoder.appendFrames(imageUri, frameCount);
