@@ -7,6 +7,7 @@ import type { Services } from '@/services/types';
 
 import { App } from '../App';
 import { fakeBilling } from './billing/fakeBilling';
+import { getServerPort } from './ports';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each set of services loads only on its own platform. */
 function createPlatformServices() {
@@ -22,7 +23,8 @@ function createPlatformServices() {
 /** The server runs on the machine that serves the bundle. */
 function getServerUrl(): string {
   const bundlerUrl = Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`;
-  return `http://${new URL(bundlerUrl).hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}`;
+  const { hostname, port } = new URL(bundlerUrl);
+  return `http://${hostname}:${getServerPort(Number(port))}`;
 }
 
 const services: Services = { ...createPlatformServices(), serverUrl: getServerUrl(), billing: fakeBilling };

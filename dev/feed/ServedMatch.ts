@@ -1,10 +1,4 @@
-import {
-  compareClocks,
-  getEventClock,
-  getPeriodEndMinute,
-  getRangeMinute,
-  type MatchClock,
-} from './periods';
+import { compareClocks, getEventClock, getPeriodEndMinute, getRangeMinute, type MatchClock } from './periods';
 import type { FeedEvent, MatchFile, MatchStatus, PossessionSample } from './records';
 import { countGoals } from './score';
 
@@ -26,8 +20,18 @@ export class ServedMatch {
 
   /** Starts as a scheduled match, and delivers the events of `script` as its clock advances. */
   static fromScript(script: MatchFile): ServedMatch {
-    const match = { ...script.match, status: 'scheduled' as const, homeScore: 0, awayScore: 0, lastEventSeq: 0 };
-    return new ServedMatch({ ...script, match, events: [], possession: [] }, script.events, script.possession);
+    const match = {
+      ...script.match,
+      status: 'scheduled' as const,
+      homeScore: 0,
+      awayScore: 0,
+      lastEventSeq: 0,
+    };
+    return new ServedMatch(
+      { ...script, match, events: [], possession: [] },
+      script.events,
+      script.possession,
+    );
   }
 
   get hasStarted(): boolean {

@@ -34,11 +34,21 @@ export const FEATURED_MATCHES = {
   'basic-live': { homeTeamId: 'solvik', awayTeamId: 'nordtind', kickoffMinutes: -33, score: [3, 1] },
   scheduled: { homeTeamId: 'thornley', awayTeamId: 'ashmouth', kickoffMinutes: 150 },
   postponed: { homeTeamId: 'sierra-azul', awayTeamId: 'rocamar', kickoffMinutes: 30, isPostponed: true },
-  showcase: { homeTeamId: 'northbridge', awayTeamId: 'calder', kickoffMinutes: -3 * DAY_MINUTES, ...SHOWCASE_PLAY },
+  showcase: {
+    homeTeamId: 'northbridge',
+    awayTeamId: 'calder',
+    kickoffMinutes: -3 * DAY_MINUTES,
+    ...SHOWCASE_PLAY,
+  },
   goalless: { homeTeamId: 'blackmoor', awayTeamId: 'whitcombe', kickoffMinutes: -200, score: [0, 0] },
   'eight-goals': { homeTeamId: 'almazara', awayTeamId: 'puerto-leon', kickoffMinutes: -230, score: [4, 4] },
   basic: { homeTeamId: 'bjornhavn', awayTeamId: 'isfoss', kickoffMinutes: -260, score: [2, 1] },
-  'same-colour': { homeTeamId: 'calder', awayTeamId: 'ashmouth', kickoffMinutes: -10 * DAY_MINUTES, score: [2, 1] },
+  'same-colour': {
+    homeTeamId: 'calder',
+    awayTeamId: 'ashmouth',
+    kickoffMinutes: -10 * DAY_MINUTES,
+    score: [2, 1],
+  },
   'own-goal': {
     homeTeamId: 'valoria',
     awayTeamId: 'marisca',
@@ -62,6 +72,11 @@ export const FEATURED_MATCHES = {
       { type: 'goal', side: 'home', minute: 112, period: 4 },
     ],
   },
-  'long-names': { homeTeamId: 'oberwaldhausen', awayTeamId: 'zorya', kickoffMinutes: -DAY_MINUTES, score: [3, 2] },
+  'long-names': {
+    homeTeamId: 'oberwaldhausen',
+    awayTeamId: 'zorya',
+    kickoffMinutes: -DAY_MINUTES,
+    score: [3, 2],
+  },
   'non-latin': { homeTeamId: 'aoba', awayTeamId: 'al-waha', kickoffMinutes: -DAY_MINUTES, score: [1, 2] },
 } satisfies Record<string, FeaturedMatch>;

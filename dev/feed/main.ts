@@ -13,7 +13,11 @@ import { ServedMatch } from './ServedMatch';
 const TICK_INTERVAL_MS = 250;
 
 const settings = z
-  .object({ FEED_PORT: z.coerce.number(), FEED_API_KEY: z.string(), FEED_MATCH_DIRECTORY: z.string().optional() })
+  .object({
+    FEED_PORT: z.coerce.number(),
+    FEED_API_KEY: z.string(),
+    FEED_MATCH_DIRECTORY: z.string().optional(),
+  })
   .parse(process.env);
 
 function readMatchFiles(directory: string): MatchFile[] {

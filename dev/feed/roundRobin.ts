@@ -11,6 +11,8 @@ export function getRoundPairs(teams: CatalogueTeam[], roundIndex: number): TeamP
   const circle = [...teams.slice(0, 1), ...teams.slice(offset), ...teams.slice(1, offset)];
   return circle.slice(0, teams.length / 2).map((team, index) => {
     const opponent = circle.at(-1 - index) as CatalogueTeam;
-    return roundIndex % 2 === 0 ? { homeTeam: team, awayTeam: opponent } : { homeTeam: opponent, awayTeam: team };
+    return roundIndex % 2 === 0
+      ? { homeTeam: team, awayTeam: opponent }
+      : { homeTeam: opponent, awayTeam: team };
   });
 }

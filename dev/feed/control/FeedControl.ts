@@ -65,7 +65,9 @@ export class MatchControl extends RequestScope {
   /** Returns the latest version of each event that is not retracted, in order of first delivery. */
   async getCurrentEvents(): Promise<FeedEvent[]> {
     const { events } = await this.getFile();
-    return [...new Map(events.map((event) => [event.id, event])).values()].filter((event) => !event.isDeleted);
+    return [...new Map(events.map((event) => [event.id, event])).values()].filter(
+      (event) => !event.isDeleted,
+    );
   }
 
   deliverEvent(event: EventSpec): Promise<FeedEvent> {
@@ -105,6 +107,9 @@ export class FeedControl extends RequestScope {
   }
 
   async getMatch(matchId: string): Promise<MatchControl> {
-    return new MatchControl(this.controlUrl, await sendRequest('GET', `${this.controlUrl}/matches/${matchId}`));
+    return new MatchControl(
+      this.controlUrl,
+      await sendRequest('GET', `${this.controlUrl}/matches/${matchId}`),
+    );
   }
 }

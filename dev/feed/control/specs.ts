@@ -69,7 +69,10 @@ export function buildSpecEvent(match: ServedMatch, spec: EventSpec): Omit<FeedEv
 
 export function playToTarget(match: ServedMatch, target: PlayTarget): void {
   if (typeof target === 'string') return match.playUntilBreak(target);
-  match.playUntil({ period: target.period ?? getRegulationPeriod(target.minute), seconds: target.minute * 60 });
+  match.playUntil({
+    period: target.period ?? getRegulationPeriod(target.minute),
+    seconds: target.minute * 60,
+  });
 }
 
 export function buildSpecMatch(spec: MatchSpec): ServedMatch {

@@ -53,7 +53,11 @@ function addScorerCorrection(events: FeedEvent[], players: FeedPlayer[]): FeedEv
 function playMatch(options: MatchOptions, teams: MatchFile['teams'], players: FeedPlayer[]): MatchState {
   const random = new Random(options.seed ?? options.id);
   const createLineup = ({ id }: FeedTeam): Lineup =>
-    new Lineup(id, players.filter((player) => player.teamId === id), random);
+    new Lineup(
+      id,
+      players.filter((player) => player.teamId === id),
+      random,
+    );
   const incidents = options.incidents ?? drawIncidents(random, options.score ?? drawScore(random));
   const state = new MatchState({
     matchId: options.id,

@@ -9,10 +9,17 @@ const TYPICAL_PASS_METRES = 14;
 export function playClearance(state: MatchState, point: Point): void {
   const { random, defenders } = state;
   const start = rotatePoint(point);
-  const end = reflectIntoPitch({ x: start.x + random.drawUniform(15, 40), y: random.drawNormal(start.y, 22) });
+  const end = reflectIntoPitch({
+    x: start.x + random.drawUniform(15, 40),
+    y: random.drawNormal(start.y, 22),
+  });
   const isRetained = random.drawBoolean(0.25);
   const outcome = isRetained ? 'success' : 'fail';
-  state.recordEvent(defenders, defenders.drawNearestPlayer(start).id, start, { type: 'clearance', outcome, end });
+  state.recordEvent(defenders, defenders.drawNearestPlayer(start).id, start, {
+    type: 'clearance',
+    outcome,
+    end,
+  });
   state.advanceClock(3);
 
   if (isRetained) state.losePossession(rotatePoint(end));
@@ -72,7 +79,11 @@ export function playCross(state: MatchState, isDecisive: boolean): boolean {
 
   if (isComplete) {
     const teammates = state.attackers.outfieldPlayers.filter((player) => player !== carrier);
-    state.setPossession(state.side, end, random.drawItem(teammates, ({ slot }) => slot.x ** 3));
+    state.setPossession(
+      state.side,
+      end,
+      random.drawItem(teammates, ({ slot }) => slot.x ** 3),
+    );
   } else if (random.drawBoolean(0.6)) {
     playClearance(state, end);
   } else {

@@ -7,7 +7,7 @@ import { awardKickoff, recordFoul } from './restarts';
 import { playAttackIncident, playShot } from './shooting';
 
 /** Probabilities per action in open play. They are tuned to the means in generateMatch.test.ts. */
-const FOUL_PROBABILITY = 0.03;
+const FOUL_PROBABILITY = 0.031;
 const TAKE_ON_PROBABILITY = 0.04;
 const TACKLE_PROBABILITY = 0.034;
 const WIDE_CROSS_PROBABILITY = 0.42;
@@ -21,7 +21,7 @@ function isInPenaltyArea({ ball }: MatchState): boolean {
 function getShotProbability({ ball }: MatchState): number {
   if (Math.abs(ball.y - 50) > 27) return 0;
   const distanceMetres = getDistanceMetres(ball, GOAL_CENTRE);
-  return distanceMetres > 32 ? 0 : Math.min(0.9, 1.25 * Math.exp(-distanceMetres / 8.5));
+  return distanceMetres > 32 ? 0 : Math.min(0.9, 0.85 * Math.exp(-distanceMetres / 8.5));
 }
 
 function playTackle(state: MatchState): void {

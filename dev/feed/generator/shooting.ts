@@ -46,7 +46,12 @@ export function playShot(state: MatchState, isHeader: boolean): void {
   const { random } = state;
   const isOnTarget = random.drawBoolean(0.28);
   const end = drawShotEnd(state, isOnTarget);
-  state.recordAction({ type: 'shot', outcome: isOnTarget ? 'success' : 'fail', end, ...(isHeader && { isHeader }) });
+  state.recordAction({
+    type: 'shot',
+    outcome: isOnTarget ? 'success' : 'fail',
+    end,
+    ...(isHeader && { isHeader }),
+  });
   state.advanceClock(2);
 
   if (random.drawBoolean(0.2)) awardCorner(state);

@@ -47,10 +47,15 @@ const SURNAMES = `Abernethy Adeyinka Aldridge Almeirão Amankwa Arriaga Åkerlun
 
 /** Surnames of the teams whose names test the layout. */
 const SURNAMES_BY_TEAM_ID: Record<string, string[]> = {
-  oberwaldhausen: ['Schwarzen', 'Hohenlinden', 'Mönchenwald', 'Niederstein', 'Falkenhagen'].flatMap((prefix) =>
-    ['berger-Lüdenscheid', 'brück-Wittgenau', 'hausen-Oberländer', 'thaler'].map((suffix) => prefix + suffix),
+  oberwaldhausen: ['Schwarzen', 'Hohenlinden', 'Mönchenwald', 'Niederstein', 'Falkenhagen'].flatMap(
+    (prefix) =>
+      ['berger-Lüdenscheid', 'brück-Wittgenau', 'hausen-Oberländer', 'thaler'].map(
+        (suffix) => prefix + suffix,
+      ),
   ),
-  aoba: '佐藤 鈴木 高橋 田中 伊藤 渡辺 山本 中村 小林 加藤 吉田 山田 佐々木 山口 松本 井上 木村 清水'.split(' '),
+  aoba: '佐藤 鈴木 高橋 田中 伊藤 渡辺 山本 中村 小林 加藤 吉田 山田 佐々木 山口 松本 井上 木村 清水'.split(
+    ' ',
+  ),
   zorya: ['Ковал', 'Петр', 'Бондар', 'Мороз', 'Тарас', 'Гаврил'].flatMap((prefix) =>
     ['енко', 'юк', 'ишин'].map((suffix) => prefix + suffix),
   ),

@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+/** Ignored by Git: each stack's database, and the exported previews. */
+export const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', '.data');
