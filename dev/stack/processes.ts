@@ -23,6 +23,7 @@ export interface StackProcess {
 }
 
 const FEED_API_KEY = 'development-feed-key';
+const SOCKET_FLAGS = '--ws-per-message-deflate false --ws-max-size 1024';
 
 function getServerEnvironment({ ports, dataDirectory }: StackOptions): Record<string, string> {
   return {
@@ -30,9 +31,8 @@ function getServerEnvironment({ ports, dataDirectory }: StackOptions): Record<st
     FEED_URL: `http://127.0.0.1:${ports.feed}`,
     FEED_API_KEY,
     // Tests create matches in the feed and wait for the server to list them.
-    FIXTURE_POLL_SECONDS: '1',
-    POSSESSION_POLL_SECONDS: '1',
-    CORS_ORIGINS: '["*"]',
+    FEED_FIXTURES_INTERVAL_SECONDS: '1',
+    FEED_POSSESSION_INTERVAL_SECONDS: '2',
   };
 }
 
@@ -61,7 +61,7 @@ export function getFeedProcess({ ports }: StackOptions): StackProcess {
 
 export function getServerProcess(options: StackOptions): StackProcess {
   const host = options.isLocalhostOnly ? '127.0.0.1' : '0.0.0.0';
-  const flags = `--host ${host} --port ${options.ports.server} --no-access-log`;
+  const flags = `--host ${host} --port ${options.ports.server} --no-access-log ${SOCKET_FLAGS}`;
   return createPythonProcess('server', `uvicorn chalkline.main:app ${flags}`, options);
 }
 

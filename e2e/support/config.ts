@@ -1,8 +1,8 @@
 import path from 'node:path';
 
 import type { PlaywrightTestConfig } from '@playwright/test';
-import which from 'which';
 
+import { findChromium } from '../../dev/stack/findChromium';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import type { StackOptions } from '../../dev/stack/processes';
 import { BASE_PORT, getStackUrls } from './stack';
@@ -13,17 +13,6 @@ export const VIEWPORTS = {
   tabletLandscape: { width: 1180, height: 820 },
   tabletPortrait: { width: 820, height: 1180 },
 };
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  return executablePath;
-}
 
 /** The settings that the tests, the screenshots and the browser benchmarks share. */
 export function createSharedConfig(preview: StackOptions['preview']): PlaywrightTestConfig {

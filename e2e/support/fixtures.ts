@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import type { Preferences } from '@/storage/preferences';
 
+import { STORE_ACCOUNT_KEY, type StoreAccount } from '../../dev/billing/storeAccount';
 import { FeedFixture } from './FeedFixture';
 import { getStackUrls, type StackUrls } from './stack';
 import { Touchscreen } from './Touchscreen';
@@ -9,9 +10,13 @@ import { Touchscreen } from './Touchscreen';
 /** What Chromium itself logs for a failed request or socket. */
 export const NETWORK_ERROR = /Failed to load resource|WebSocket (connection|is closed)/;
 
+export const FULL_ACCESS: Partial<StoreAccount> = { tier: 'full', expiresAt: '2099-01-01T00:00:00Z' };
+
 export interface Options {
   /** The stored preferences at the first launch: `test.use({ preferences: { appearance: 'light' } })`. */
   preferences: Partial<Preferences>;
+  /** The fake store's account at the first launch: `test.use({ storeAccount: FULL_ACCESS })`. */
+  storeAccount: Partial<StoreAccount>;
 }
 
 interface Fixtures {
@@ -24,12 +29,16 @@ interface Fixtures {
 
 export const test = base.extend<Options & Fixtures>({
   preferences: [{}, { option: true }],
+  storeAccount: [{}, { option: true }],
 
   stackUrls: getStackUrls(),
 
-  storageState: async ({ preferences, stackUrls }, provide) => {
-    const item = { name: 'preferences', value: JSON.stringify({ state: preferences, version: 1 }) };
-    await provide({ cookies: [], origins: [{ origin: stackUrls.app, localStorage: [item] }] });
+  storageState: async ({ preferences, storeAccount, stackUrls }, provide) => {
+    const localStorage = [
+      { name: 'preferences', value: JSON.stringify({ state: preferences, version: 1 }) },
+      { name: STORE_ACCOUNT_KEY, value: JSON.stringify(storeAccount) },
+    ];
+    await provide({ cookies: [], origins: [{ origin: stackUrls.app, localStorage }] });
   },
 
   feed: async ({ stackUrls }, provide) => {
