@@ -1,0 +1,18 @@
+export * from './aggregate';
+export * from './analysis';
+export type { AnalyzedEvent } from './analyzedEvents';
+export * from './buildUps';
+export * from './eventFilter';
+export * from './eventKinds';
+export * from './eventLog';
+export * from './expectedGoals';
+export * from './expectedGoalsRace';
+export { COUNT_FIELDS, getPercentage, type Counts, type Figures } from './figures';
+export * from './geometry';
+export * from './influence';
+export * from './lineups';
+export * from './matchClock';
+export * from './momentum';
+export * from './ranges';
+export * from './teamShape';
+export * from './zones';
