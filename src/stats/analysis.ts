@@ -40,7 +40,11 @@ export interface MatchAnalysis {
 
 type MatchTeams = Pick<Match, 'homeTeamId' | 'awayTeamId'>;
 
-function findAssist(events: readonly AnalyzedEvent[], goalIndex: number, teamId: string): AnalyzedEvent | null {
+function findAssist(
+  events: readonly AnalyzedEvent[],
+  goalIndex: number,
+  teamId: string,
+): AnalyzedEvent | null {
   for (let index = goalIndex - 1; index >= 0; index--) {
     const event = events[index];
     if (event?.teamId === teamId && event.cellIndex !== null) return event.isAssist ? event : null;

@@ -59,7 +59,10 @@ function isInZone(event: AnalyzedEvent, { area, point }: ZoneFilter): boolean {
   return isInZoneArea(point === 'end' ? (getEndPoint(event) ?? event) : event, area);
 }
 
-function isPassBetween({ type, playerId, receiverId }: AnalyzedEvent, [firstId, secondId]: string[]): boolean {
+function isPassBetween(
+  { type, playerId, receiverId }: AnalyzedEvent,
+  [firstId, secondId]: string[],
+): boolean {
   return (
     type === 'pass' &&
     ((playerId === firstId && receiverId === secondId) || (playerId === secondId && receiverId === firstId))
@@ -67,7 +70,11 @@ function isPassBetween({ type, playerId, receiverId }: AnalyzedEvent, [firstId, 
 }
 
 /** Returns the events in `range` that satisfy every part of `filter`, in match order. */
-export function selectEvents(analysis: MatchAnalysis, filter: EventFilter, range: MinuteRange): AnalyzedEvent[] {
+export function selectEvents(
+  analysis: MatchAnalysis,
+  filter: EventFilter,
+  range: MinuteRange,
+): AnalyzedEvent[] {
   const { teamId, playerId, categories, outcome, zone, passPair } = filter;
   return analysis.events.filter(
     (event) =>

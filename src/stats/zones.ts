@@ -12,7 +12,8 @@ export const PITCH_THIRDS = ['defensive', 'middle', 'final'] as const;
 export type PitchThird = (typeof PITCH_THIRDS)[number];
 
 /** `box` is the opponent's penalty area. `cells` holds indices into the grid, row by row. */
-export type ZoneArea = { kind: 'third'; third: PitchThird } | { kind: 'box' } | { kind: 'cells'; cells: number[] };
+export type ZoneArea =
+  { kind: 'third'; third: PitchThird } | { kind: 'box' } | { kind: 'cells'; cells: number[] };
 
 export interface PitchBounds {
   minX: number;
