@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '@/services/access';
 
+import type { ShareSubject } from './shareSubject';
+
 export type MatchesStackParamList = {
   Competitions: undefined;
   Fixtures: { competitionId: string };
@@ -23,6 +25,8 @@ export type RootStackParamList = {
   PlayerDetail: { matchId: string; playerId: string };
 
   SecondScreen: { matchId: string };
+
+  Share: { subject: ShareSubject };
 
   Subscribe: { feature: PaidFeature } | undefined;
 
