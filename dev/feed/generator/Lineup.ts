@@ -10,10 +10,15 @@ export interface ActivePlayer {
   isSubstitute: boolean;
 }
 
+const OFFSIDE_LINE_X = 85;
+
 /** Returns where `player` stands: the formation follows the ball, and the goalkeeper barely does. */
 export function getPlayerPoint({ slot }: ActivePlayer, ball: Point): Point {
-  const followRatio = slot.position === 'GK' ? 0.1 : 0.55;
-  return { x: slot.x + (ball.x - 50) * followRatio, y: slot.y + (ball.y - 50) * followRatio * 0.2 };
+  const followRatio = slot.position === 'GK' ? 0.1 : 0.5;
+  return {
+    x: Math.min(OFFSIDE_LINE_X, slot.x + (ball.x - 50) * followRatio),
+    y: slot.y + (ball.y - 50) * followRatio * 0.2,
+  };
 }
 
 /** One team's players on the pitch and on the bench while a match is generated. */

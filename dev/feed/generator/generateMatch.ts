@@ -13,7 +13,7 @@ import { generateSquad } from './squads';
 export interface PlayOptions {
   /** Defaults to the match id. */
   seed?: string | number;
-  /** Scales the number of events. 1 gives about 1,200. */
+  /** Scales the number of events. 1 gives about 1,150. */
   tempo?: number;
   /** The final score, with goals at random minutes. Ignored when `incidents` is given. */
   score?: Score;

@@ -4,6 +4,8 @@ import type { MatchState } from './MatchState';
 import { awardCorner, concedeGoalKick, concedeThrowIn } from './restarts';
 
 const TYPICAL_PASS_METRES = 14;
+/** Favours receivers on the wings, where there is more room. */
+const WIDTH_BIAS = 0.022;
 
 /** A defender clears the ball from `point`, which is in the attackers' coordinates. */
 export function playClearance(state: MatchState, point: Point): void {
@@ -43,13 +45,15 @@ function resolveFailedPass(state: MatchState, end: Point): void {
 /** `isDecisive` marks a move that must end in a planned incident: it goes forward and seldom breaks down. */
 export function playPass(state: MatchState, isDecisive: boolean): void {
   const { random, ball, carrier } = state;
-  const forwardBias = isDecisive ? 0.09 : 0.022;
+  const forwardBias = isDecisive ? 0.09 : 0.018;
   const reachMetres = state.restart === 'goal_kick' || random.drawBoolean(0.08) ? 30 : 7;
   const teammates = state.attackers.players.filter((player) => player !== carrier);
   const receiver = random.drawItem(teammates, (player) => {
     const point = getPlayerPoint(player, ball);
     const lengthError = Math.abs(getDistanceMetres(ball, point) - TYPICAL_PASS_METRES);
-    return Math.exp((point.x - ball.x) * forwardBias - lengthError / reachMetres);
+    return Math.exp(
+      (point.x - ball.x) * forwardBias + Math.abs(point.y - 50) * WIDTH_BIAS - lengthError / reachMetres,
+    );
   });
   const target = getPlayerPoint(receiver, ball);
   const spread = receiver.slot.position === 'GK' ? 3 : 7;
@@ -59,7 +63,7 @@ export function playPass(state: MatchState, isDecisive: boolean): void {
   });
 
   const lengthMetres = getDistanceMetres(ball, end);
-  const risk = 0.075 + Math.max(0, end.x - ball.x) * 0.008 + Math.max(0, end.x - 68) * 0.008;
+  const risk = 0.083 + Math.max(0, end.x - ball.x) * 0.008 + Math.max(0, end.x - 68) * 0.008;
   const isComplete = !random.drawBoolean(risk * (isDecisive ? 0.3 : 1 - state.advantage));
   state.recordAction({ type: 'pass', outcome: isComplete ? 'success' : 'fail', end });
   state.advanceClock(random.drawUniform(1.2, 3.1) + lengthMetres / 20);

@@ -10,7 +10,7 @@ import { playAttackIncident, playShot } from './shooting';
 const FOUL_PROBABILITY = 0.031;
 const TAKE_ON_PROBABILITY = 0.04;
 const TACKLE_PROBABILITY = 0.034;
-const WIDE_CROSS_PROBABILITY = 0.42;
+const WIDE_CROSS_PROBABILITY = 0.36;
 
 const PENALTY_AREA_START_X = 84;
 
@@ -19,9 +19,10 @@ function isInPenaltyArea({ ball }: MatchState): boolean {
 }
 
 function getShotProbability({ ball }: MatchState): number {
-  if (Math.abs(ball.y - 50) > 27) return 0;
+  const isTightAngle = Math.abs(ball.y - 50) > Math.min(27, (100 - ball.x) * 2.5);
+  if (isTightAngle) return 0;
   const distanceMetres = getDistanceMetres(ball, GOAL_CENTRE);
-  return distanceMetres > 32 ? 0 : Math.min(0.9, 0.85 * Math.exp(-distanceMetres / 8.5));
+  return distanceMetres > 32 ? 0 : Math.exp(-distanceMetres / 11.5);
 }
 
 function playTackle(state: MatchState): void {

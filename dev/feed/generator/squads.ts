@@ -12,14 +12,14 @@ export const FORMATION: FormationSlot[] = [
   { shirtNumber: 1, position: 'GK', x: 9, y: 50 },
   { shirtNumber: 2, position: 'DF', x: 44, y: 89 },
   { shirtNumber: 3, position: 'DF', x: 44, y: 11 },
-  { shirtNumber: 4, position: 'DF', x: 31, y: 66 },
-  { shirtNumber: 5, position: 'DF', x: 31, y: 34 },
+  { shirtNumber: 4, position: 'DF', x: 30, y: 70 },
+  { shirtNumber: 5, position: 'DF', x: 30, y: 30 },
   { shirtNumber: 6, position: 'MF', x: 44, y: 50 },
-  { shirtNumber: 7, position: 'FW', x: 68, y: 84 },
-  { shirtNumber: 8, position: 'MF', x: 54, y: 67 },
+  { shirtNumber: 7, position: 'FW', x: 68, y: 86 },
+  { shirtNumber: 8, position: 'MF', x: 53, y: 70 },
   { shirtNumber: 9, position: 'FW', x: 73, y: 50 },
-  { shirtNumber: 10, position: 'MF', x: 59, y: 35 },
-  { shirtNumber: 11, position: 'FW', x: 68, y: 16 },
+  { shirtNumber: 10, position: 'MF', x: 58, y: 32 },
+  { shirtNumber: 11, position: 'FW', x: 68, y: 14 },
 ];
 
 const BENCH: Pick<FormationSlot, 'shirtNumber' | 'position'>[] = [
