@@ -2,10 +2,16 @@ import { isAxiosError } from 'axios';
 
 const MAX_POLL_INTERVAL_MS = 5 * 60_000;
 
-/** Returns whether the server answered with 429, 5xx, or a success whose body is not JSON. */
+export class InvalidResponseError extends Error {
+  constructor(body: string) {
+    super(`Response body is not JSON: length=${body.length}`);
+  }
+}
+
+/** Returns whether the server answered with 429, 5xx, or a body that is not JSON. */
 export function isFeedError(error: unknown): boolean {
-  const status = isAxiosError(error) ? error.response?.status : undefined;
-  return status !== undefined && (status < 300 || status === 429 || status >= 500);
+  const status = (isAxiosError(error) && error.response?.status) || 0;
+  return status === 429 || status >= 500 || error instanceof InvalidResponseError;
 }
 
 function getRetryAfterMs(error: unknown): number {

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { isAxiosError, isCancel } from 'axios';
 import { AppState } from 'react-native';
 
+import { InvalidResponseError } from './backoff';
 import { getHealth } from './generated';
 import { client } from './generated/client.gen';
 
@@ -46,9 +47,11 @@ export function configureClient(serverUrl: string): void {
   client.setConfig({
     baseURL: serverUrl,
     timeout: REQUEST_TIMEOUT_MS,
-    // A body that is not JSON, such as a captive portal's page, must fail and not become data.
     responseType: 'json',
-    transitional: { silentJSONParsing: false },
+    // Axios returns a body that is not JSON, such as a captive portal's page, as a string.
+    responseValidator: async (body) => {
+      if (typeof body === 'string') throw new InvalidResponseError(body);
+    },
   });
 }
 
