@@ -18,7 +18,7 @@ const isUnanswered = (error: unknown): boolean =>
 
 /** Sets the online state to whether `/health` answers, with any status. */
 function probeServer(): Promise<void> {
-  pendingProbe ??= getHealth({ timeout: PROBE_TIMEOUT_MS, throwOnError: true })
+  pendingProbe ??= getHealth({ timeout: PROBE_TIMEOUT_MS })
     .then(() => true)
     .catch((error) => !isUnanswered(error))
     .then((isReachable) => {

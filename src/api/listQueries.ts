@@ -39,7 +39,7 @@ export function competitionsQueryOptions({ cache }: DataSource): UseQueryOptions
       { cache, delaySeconds: 0 },
       {
         key: ['competitions'],
-        fetch: async ({ signal }) => (await listCompetitions({ signal, throwOnError: true })).data,
+        fetch: async ({ signal }) => (await listCompetitions({ signal })).data,
       },
     ),
     staleTime: CALENDAR_STALE_MS,
@@ -53,7 +53,7 @@ export function kickoffsQueryOptions({ cache }: DataSource, competitionId: strin
       {
         key: ['kickoffs', competitionId],
         fetch: async ({ signal }) =>
-          (await listKickoffs({ path: { competitionId }, signal, throwOnError: true })).data,
+          (await listKickoffs({ path: { competitionId }, signal })).data,
       },
     ),
     staleTime: CALENDAR_STALE_MS,
@@ -65,7 +65,7 @@ export function liveMatchesQueryOptions(source: DataSource): UseQueryOptions<Mat
   return {
     ...cachedQueryOptions(source, {
       key: ['live'],
-      fetch: async ({ signal }) => (await listLiveMatches({ query, signal, throwOnError: true })).data,
+      fetch: async ({ signal }) => (await listLiveMatches({ query, signal })).data,
     }),
     staleTime: SCORES_STALE_MS,
     refetchInterval: (liveQuery) => getPollIntervalMs(liveQuery, LIST_POLL_INTERVAL_MS),
@@ -83,7 +83,7 @@ export function fixturesQueryOptions(
     ...cachedQueryOptions(source, {
       key: ['fixtures', competitionId, query.from, query.to],
       fetch: async ({ signal }) =>
-        (await listFixtures({ path: { competitionId }, query, signal, throwOnError: true })).data,
+        (await listFixtures({ path: { competitionId }, query, signal })).data,
     }),
     ...MATCH_LIST_OPTIONS,
   };
@@ -93,7 +93,7 @@ async function fetchMatches(matchIds: string[], delaySeconds: number, signal: Ab
   const matches: Match[] = [];
   for (let index = 0; index < matchIds.length; index += MAX_IDS_PER_REQUEST) {
     const query = { id: matchIds.slice(index, index + MAX_IDS_PER_REQUEST), delaySeconds };
-    matches.push(...(await listMatches({ query, signal, throwOnError: true })).data);
+    matches.push(...(await listMatches({ query, signal })).data);
   }
   return matches;
 }
@@ -130,7 +130,7 @@ export function preMatchQueryOptions(source: DataSource, matchId: string): UseQu
     ...cachedQueryOptions(source, {
       key: ['preMatch', matchId],
       fetch: async ({ signal }) =>
-        (await getPreMatch({ path: { matchId }, query, signal, throwOnError: true })).data,
+        (await getPreMatch({ path: { matchId }, query, signal })).data,
     }),
     staleTime: CALENDAR_STALE_MS,
   };

@@ -10,7 +10,7 @@ import {
 import { createSnapshot, getPollIntervalMs, type DataSource } from './cachedQuery';
 import type { MatchUpdate } from './generated';
 import { matchQueryOptions, writeMatchSnapshot } from './matchQuery';
-import { hasOutdatedLineups, isSameLog, mergeUpdate, type MatchRecord } from './matchRecord';
+import { hasOutdatedLineups, mergeUpdate, type MatchRecord } from './matchRecord';
 import { openMatchSocket } from './matchSocket';
 
 export const MATCH_POLL_INTERVAL_MS = 10_000;
@@ -84,15 +84,15 @@ class LiveMatch {
       matchId: this.matchId,
       delaySeconds: this.source.delaySeconds,
       getCursor: () => this.getRecord()?.match.lastEventSeq ?? 0,
-      onUpdate: (update, afterSeq) => this.applyUpdate(update, afterSeq),
+      onUpdate: (update) => this.applyUpdate(update),
       onDisconnect: () => this.resumePolling(),
     });
   }
 
   /** Returns false for an update of another log, and starts loading that log. */
-  private applyUpdate(update: MatchUpdate, afterSeq: number): boolean {
+  private applyUpdate(update: MatchUpdate): boolean {
     const record = this.getRecord();
-    if (!record || !isSameLog(record, update, afterSeq)) {
+    if (record?.match.logId !== update.match.logId) {
       void this.observer.refetch({ cancelRefetch: false });
       return false;
     }

@@ -5,7 +5,7 @@ import type { FileCache } from '@/storage/fileCache';
 
 import { cachedQueryOptions, toCacheKey, type DataSource, type Snapshot } from './cachedQuery';
 import { getMatch, getMatchEvents, type MatchDetail, type MatchEvent, type MatchUpdate } from './generated';
-import { hasOutdatedLineups, isSameLog, mergeUpdate, type MatchRecord } from './matchRecord';
+import { mergeUpdate, type MatchRecord } from './matchRecord';
 
 const UNFINISHED_MATCH_STALE_MS = 30_000;
 
@@ -41,35 +41,31 @@ async function fetchMatchRecord(
   delaySeconds: number,
   { client, queryKey, signal }: QueryFunctionContext,
 ): Promise<MatchRecord> {
-  const request = { path: { matchId }, signal, throwOnError: true } as const;
+  const request = { path: { matchId }, signal };
   const fetchUpdate = async (afterSeq: number): Promise<MatchUpdate> =>
     (await getMatchEvents({ ...request, query: { afterSeq, delaySeconds } })).data;
   const fetchPlayers = async (): Promise<MatchDetail['players']> =>
     (await getMatch({ ...request, query: { delaySeconds } })).data.players;
-  const fetchWholeMatch = async (): Promise<MatchRecord> => {
-    // The lineups come second, so they are never older than the version recorded with them.
-    const { match, possession, events } = await fetchUpdate(0);
-    const players = await fetchPlayers();
-    return { match, possession, eventLog: createEventLog(events), players, lineupVersion: match.lineupVersion };
-  };
 
   const initialRecord = client.getQueryData<MatchRecord>(queryKey);
-  if (!initialRecord) return fetchWholeMatch();
+  let update = await fetchUpdate(initialRecord?.match.lastEventSeq ?? 0);
+  const baseRecord = initialRecord?.match.logId === update.match.logId ? initialRecord : undefined;
+  // The server's log was rebuilt, so the stored cursor means nothing.
+  if (initialRecord && !baseRecord) update = await fetchUpdate(0);
 
-  const afterSeq = initialRecord.match.lastEventSeq;
-  const update = await fetchUpdate(afterSeq);
-  if (!isSameLog(initialRecord, update, afterSeq)) return fetchWholeMatch();
+  // The lineups come second, so they are never older than the version recorded with them.
+  const { match, possession, events } = update;
+  const { lineupVersion } = match;
+  const players = baseRecord?.lineupVersion === lineupVersion ? baseRecord.players : await fetchPlayers();
 
-  const lineups = hasOutdatedLineups({ ...initialRecord, match: update.match })
-    ? { players: await fetchPlayers(), lineupVersion: update.match.lineupVersion }
-    : undefined;
-
-  // A socket message that arrived meanwhile is newer than this response, unless its cursor is lower.
-  const latestRecord = client.getQueryData<MatchRecord>(queryKey) ?? initialRecord;
-  const isSuperseded =
-    latestRecord !== initialRecord && latestRecord.match.lastEventSeq >= update.match.lastEventSeq;
+  const latestRecord = client.getQueryData<MatchRecord>(queryKey);
+  if (latestRecord?.match.logId !== match.logId) {
+    return { match, possession, eventLog: createEventLog(events), players, lineupVersion };
+  }
+  // A socket message that crossed this request is the newer of the two, unless its cursor is lower.
+  const isSuperseded = latestRecord !== initialRecord && latestRecord.match.lastEventSeq >= match.lastEventSeq;
   const record = isSuperseded ? latestRecord : mergeUpdate(latestRecord, update);
-  return lineups ? { ...record, ...lineups } : record;
+  return record.lineupVersion === lineupVersion ? record : { ...record, players, lineupVersion };
 }
 
 export function matchQueryOptions(source: DataSource, matchId: string): UseQueryOptions<MatchRecord> {

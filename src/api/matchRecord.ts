@@ -15,11 +15,6 @@ export interface MatchRecord {
   lineupVersion: Match['lineupVersion'];
 }
 
-/** Returns whether `update`, which answers a request from `afterSeq`, continues the log of `record`. */
-export function isSameLog(record: MatchRecord, update: MatchUpdate, afterSeq: number): boolean {
-  return update.match.logId === record.match.logId && update.match.lastEventSeq >= afterSeq;
-}
-
 /**
  * Merges a poll response or a socket message of the same log. Each part that did not change keeps
  * its identity, and an update that is outdated or changes nothing returns `record` itself.

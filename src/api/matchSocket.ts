@@ -11,8 +11,8 @@ export interface MatchSocketOptions {
   delaySeconds: number;
   /** Returns the cursor to resume from. It is read at each connection. */
   getCursor: () => number;
-  /** Returns whether it merged `update`. `afterSeq` is the cursor that the connection started from. */
-  onUpdate: (update: MatchUpdate, afterSeq: number) => boolean;
+  /** Returns whether it merged `update`. */
+  onUpdate: (update: MatchUpdate) => boolean;
   onDisconnect: () => void;
 }
 
@@ -62,13 +62,12 @@ export function openMatchSocket(options: MatchSocketOptions): () => void {
   }
 
   function connect(): void {
-    const afterSeq = options.getCursor();
-    socket = new WebSocket(buildSocketUrl(options.matchId, afterSeq, options.delaySeconds));
+    socket = new WebSocket(buildSocketUrl(options.matchId, options.getCursor(), options.delaySeconds));
     socket.onclose = reconnect;
     socket.onmessage = (message) => {
       const update = parseUpdate(message.data);
       setTimer(reconnect, SILENCE_TIMEOUT_MS);
-      if (update && options.onUpdate(update, afterSeq)) failureCount = 0;
+      if (update && options.onUpdate(update)) failureCount = 0;
       // Skipping a message would leave a gap in the log, so resume from the cursor instead.
       else if (socket) reconnect();
     };

@@ -34,7 +34,7 @@ export function searchQueryOptions(
     queryKey: [SERVER_QUERY_KEY, delaySeconds, 'search', query.query],
     queryFn: async ({ client, signal }) => {
       try {
-        return (await sendRequest(() => searchMatches({ query, signal, throwOnError: true }))).data;
+        return (await sendRequest(() => searchMatches({ query, signal }))).data;
       } catch (error) {
         if (onlineManager.isOnline()) throw error;
       }
