@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DataProvider } from '@/context/DataProvider';
 import { ServicesContext } from '@/context/ServicesContext';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { useStartup } from '@/hooks/useStartup';
@@ -21,7 +22,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <ThemeProvider>
-            <Navigation />
+            <DataProvider>
+              <Navigation />
+            </DataProvider>
           </ThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,10 +1,14 @@
 import type { PlatformServices } from '@/services/types';
 
+import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserMedia } from './browserMedia';
+import { createBrowserNotifier } from './browserNotifier';
 
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices(): PlatformServices {
   return {
+    fileStore: createBrowserFileStore(),
     media: createBrowserMedia(),
+    notifier: createBrowserNotifier(),
   };
 }

@@ -13,8 +13,7 @@ export const PROBE_INTERVAL_MS = 3_000;
 
 let pendingProbe: Promise<void> | undefined;
 
-const isUnanswered = (error: unknown): boolean =>
-  isAxiosError(error) && !error.response && !isCancel(error);
+const isUnanswered = (error: unknown): boolean => isAxiosError(error) && !error.response && !isCancel(error);
 
 /** Sets the online state to whether `/health` answers, with any status. */
 function probeServer(): Promise<void> {

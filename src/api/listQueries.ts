@@ -46,14 +46,16 @@ export function competitionsQueryOptions({ cache }: DataSource): UseQueryOptions
   };
 }
 
-export function kickoffsQueryOptions({ cache }: DataSource, competitionId: string): UseQueryOptions<string[]> {
+export function kickoffsQueryOptions(
+  { cache }: DataSource,
+  competitionId: string,
+): UseQueryOptions<string[]> {
   return {
     ...cachedQueryOptions(
       { cache, delaySeconds: 0 },
       {
         key: ['kickoffs', competitionId],
-        fetch: async ({ signal }) =>
-          (await listKickoffs({ path: { competitionId }, signal })).data,
+        fetch: async ({ signal }) => (await listKickoffs({ path: { competitionId }, signal })).data,
       },
     ),
     staleTime: CALENDAR_STALE_MS,
@@ -82,8 +84,7 @@ export function fixturesQueryOptions(
   return {
     ...cachedQueryOptions(source, {
       key: ['fixtures', competitionId, query.from, query.to],
-      fetch: async ({ signal }) =>
-        (await listFixtures({ path: { competitionId }, query, signal })).data,
+      fetch: async ({ signal }) => (await listFixtures({ path: { competitionId }, query, signal })).data,
     }),
     ...MATCH_LIST_OPTIONS,
   };
@@ -99,7 +100,10 @@ async function fetchMatches(matchIds: string[], delaySeconds: number, signal: Ab
 }
 
 /** Assembles a list from the matches that were opened, for a set of ids that was never fetched. */
-async function readOpenedMatches({ cache }: DataSource, matchIds: string[]): Promise<Snapshot<Match[]> | null> {
+async function readOpenedMatches(
+  { cache }: DataSource,
+  matchIds: string[],
+): Promise<Snapshot<Match[]> | null> {
   const results = await Promise.all(matchIds.map((matchId) => readMatchSummary(cache, matchId)));
   const summaries = results.filter((summary) => summary !== null);
   if (summaries.length === 0) return null;
@@ -129,8 +133,7 @@ export function preMatchQueryOptions(source: DataSource, matchId: string): UseQu
   return {
     ...cachedQueryOptions(source, {
       key: ['preMatch', matchId],
-      fetch: async ({ signal }) =>
-        (await getPreMatch({ path: { matchId }, query, signal })).data,
+      fetch: async ({ signal }) => (await getPreMatch({ path: { matchId }, query, signal })).data,
     }),
     staleTime: CALENDAR_STALE_MS,
   };

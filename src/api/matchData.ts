@@ -16,7 +16,11 @@ const analysesByLog = new WeakMap<EventLog, MatchAnalysis>();
 const playerMapsByLineup = new WeakMap<Player[], MatchData['playersById']>();
 const matchDataByRecord = new WeakMap<MatchRecord, MatchData>();
 
-function getOrCreate<Key extends object, Value>(map: WeakMap<Key, Value>, key: Key, create: () => Value): Value {
+function getOrCreate<Key extends object, Value>(
+  map: WeakMap<Key, Value>,
+  key: Key,
+  create: () => Value,
+): Value {
   const value = map.get(key) ?? create();
   map.set(key, value);
   return value;
@@ -26,13 +30,17 @@ function getOrCreate<Key extends object, Value>(map: WeakMap<Key, Value>, key: K
 export function selectMatchData(record: MatchRecord): MatchData {
   const { match, players, possession, eventLog } = record;
   const createAnalysis = (): MatchAnalysis => analyzeMatch(eventLog, match);
-  const createPlayerMap = (): MatchData['playersById'] => new Map(players.map((player) => [player.id, player]));
+  const createPlayerMap = (): MatchData['playersById'] =>
+    new Map(players.map((player) => [player.id, player]));
   return getOrCreate(matchDataByRecord, record, () => ({
     match,
     players,
     possession,
     playersById: getOrCreate(playerMapsByLineup, players, createPlayerMap),
     // Every match without events shares one empty log, while an analysis names its own teams.
-    analysis: eventLog.versionsById.size === 0 ? createAnalysis() : getOrCreate(analysesByLog, eventLog, createAnalysis),
+    analysis:
+      eventLog.versionsById.size === 0
+        ? createAnalysis()
+        : getOrCreate(analysesByLog, eventLog, createAnalysis),
   }));
 }

@@ -21,7 +21,10 @@ export function writeMatchSnapshot(cache: FileCache, snapshot: Snapshot<MatchRec
   // A finished match is no newer than its last change, so a raised delay does not hide old results.
   const asOf = isFinished ? Math.min(snapshot.asOf, Date.parse(match.updatedAt)) : snapshot.asOf;
   const summary: Snapshot<MatchDetail> = { ...snapshot, asOf, data: { match, players } };
-  const stored: Snapshot<StoredMatch> = { ...summary, data: { ...details, events: listEventVersions(eventLog) } };
+  const stored: Snapshot<StoredMatch> = {
+    ...summary,
+    data: { ...details, events: listEventVersions(eventLog) },
+  };
   return cache.write(toCacheKey(getMatchKey(match.id)), stored, { summary, isProtected: !isFinished });
 }
 
@@ -63,7 +66,8 @@ async function fetchMatchRecord(
     return { match, possession, eventLog: createEventLog(events), players, lineupVersion };
   }
   // A socket message that crossed this request is the newer of the two, unless its cursor is lower.
-  const isSuperseded = latestRecord !== initialRecord && latestRecord.match.lastEventSeq >= match.lastEventSeq;
+  const isSuperseded =
+    latestRecord !== initialRecord && latestRecord.match.lastEventSeq >= match.lastEventSeq;
   const record = isSuperseded ? latestRecord : mergeUpdate(latestRecord, update);
   return record.lineupVersion === lineupVersion ? record : { ...record, players, lineupVersion };
 }
@@ -76,7 +80,8 @@ export function matchQueryOptions(source: DataSource, matchId: string): UseQuery
       read: () => readMatchSnapshot(source.cache, matchId),
       write: (snapshot) => writeMatchSnapshot(source.cache, snapshot),
     }),
-    staleTime: ({ state }) => (state.data?.match.status === 'finished' ? Infinity : UNFINISHED_MATCH_STALE_MS),
+    staleTime: ({ state }) =>
+      state.data?.match.status === 'finished' ? Infinity : UNFINISHED_MATCH_STALE_MS,
     // `mergeUpdate` already keeps identities, without comparing every event.
     structuralSharing: false,
   };

@@ -26,7 +26,8 @@ export function mergeUpdate(record: MatchRecord, update: MatchUpdate): MatchReco
   // `fetchedAt` moves with every read of the feed, and is no change to the match.
   const match = replaceEqualDeep(record.match, { ...update.match, fetchedAt: record.match.fetchedAt });
   const possession = replaceEqualDeep(record.possession, update.possession);
-  const isUnchanged = eventLog === record.eventLog && match === record.match && possession === record.possession;
+  const isUnchanged =
+    eventLog === record.eventLog && match === record.match && possession === record.possession;
   return isUnchanged ? record : { ...record, match, possession, eventLog };
 }
 

@@ -9,7 +9,10 @@ import { useNotificationPermission } from './useNotificationPermission';
 import { usePreference } from './usePreference';
 
 /** Keeps the system's scheduled alerts in step with the followed matches. Undefined means not loaded. */
-export function useKickoffAlerts(followedMatches: FollowedMatch[] | undefined, matches: Match[] | undefined): void {
+export function useKickoffAlerts(
+  followedMatches: FollowedMatch[] | undefined,
+  matches: Match[] | undefined,
+): void {
   const { notifier } = useServices();
   const { permission } = useNotificationPermission();
   const [isEnabled] = usePreference('isKickoffAlertEnabled');

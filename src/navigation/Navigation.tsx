@@ -1,12 +1,19 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
 import { hideAsync } from 'expo-splash-screen';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { MatchAlerts } from '@/components/following/MatchAlerts';
+import { RetryToast } from '@/components/network/RetryToast';
 import { ErrorFallback, ToastHost } from '@/components/ui';
 import { fonts, type Theme } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useAlertTaps } from '@/hooks/useAlertTaps';
 import { useEntitlementChecks } from '@/hooks/useEntitlementChecks';
 
 import { linking } from './linking';
@@ -36,14 +43,25 @@ function buildNavigationTheme({ isDark, colours }: Theme): NavigationTheme {
 export function Navigation(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   useEntitlementChecks();
+  useAlertTaps(navigationRef, isReady);
+
+  const handleReady = (): void => {
+    setIsReady(true);
+    void hideAsync();
+  };
+
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme} onReady={() => void hideAsync()}>
+    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme} onReady={handleReady}>
       <ErrorBoundary FallbackComponent={ErrorFallback} onError={() => void hideAsync()}>
         <BottomSheetModalProvider>
           <RootStack />
         </BottomSheetModalProvider>
       </ErrorBoundary>
+      <MatchAlerts />
+      <RetryToast />
       <ToastHost />
     </NavigationContainer>
   );

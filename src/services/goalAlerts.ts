@@ -19,7 +19,8 @@ const countGoals = ({ homeScore, awayScore }: Score): number => homeScore + away
 export function isEarlierView(match: Match, previous: Match): boolean {
   return (
     match.logId === previous.logId &&
-    (match.lastEventSeq < previous.lastEventSeq || Date.parse(match.updatedAt) < Date.parse(previous.updatedAt))
+    (match.lastEventSeq < previous.lastEventSeq ||
+      Date.parse(match.updatedAt) < Date.parse(previous.updatedAt))
   );
 }
 
@@ -54,7 +55,12 @@ function describeScorer(goal: Goal | undefined, { playersById }: MatchData): str
 export function buildGoalAlerts(previous: Match, data: MatchData): MatchAlert[] {
   const { id: matchId, homeTeam, awayTeam } = data.match;
   return listScoreChanges(previous, data).map(({ homeScore, awayScore, isHomeGoal, goal }) => {
-    const result = i18n.t('common.result', { home: homeTeam.name, away: awayTeam.name, homeScore, awayScore });
+    const result = i18n.t('common.result', {
+      home: homeTeam.name,
+      away: awayTeam.name,
+      homeScore,
+      awayScore,
+    });
     return {
       id: `goal:${matchId}:${homeScore}-${awayScore}`,
       kind: 'goal',

@@ -39,7 +39,9 @@ export async function syncKickoffAlerts(
   const expectedAlerts = matches
     .filter((match) => matchIds.includes(match.id) && ['scheduled', 'live'].includes(match.status))
     .map((match) => ({ match, alert: buildKickoffAlert(match, delaySeconds) }))
-    .filter(({ match, alert }) => (alert.deliverAt > Date.now() ? match.status === 'scheduled' : isScheduled(alert)))
+    .filter(({ match, alert }) =>
+      alert.deliverAt > Date.now() ? match.status === 'scheduled' : isScheduled(alert),
+    )
     .map(({ alert }) => alert)
     .sort((a, b) => a.deliverAt - b.deliverAt)
     .slice(0, MAX_SCHEDULED_ALERT_COUNT);

@@ -54,9 +54,7 @@ export class FileCache {
 
   async readAllSummaries<Summary>(): Promise<Summary[]> {
     const names = await this.enqueue(async (index) => [...index.keys()]);
-    const summaries = await Promise.all(
-      names.map((name) => this.readFile<Summary>(name + SUMMARY_SUFFIX)),
-    );
+    const summaries = await Promise.all(names.map((name) => this.readFile<Summary>(name + SUMMARY_SUFFIX)));
     return summaries.filter((summary) => summary !== null);
   }
 

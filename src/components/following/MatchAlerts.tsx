@@ -30,7 +30,9 @@ export function MatchAlerts(): ReactElement {
         ?.filter(({ notifyGoals }) => notifyGoals && isGoalAlertEnabled && permission === 'granted')
         .map(({ matchId }) => {
           const match = matches?.find(({ id }) => id === matchId);
-          return <GoalAlerts key={matchId} matchId={matchId} isDue={!!match && isUnderway(match, dataUpdatedAt)} />;
+          return (
+            <GoalAlerts key={matchId} matchId={matchId} isDue={!!match && isUnderway(match, dataUpdatedAt)} />
+          );
         })}
     </>
   );

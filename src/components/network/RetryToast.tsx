@@ -10,7 +10,11 @@ export function RetryToast(): null {
   useFeedErrorListener(
     useCallback(
       (retry) =>
-        showToast({ kind: 'error', message: t('network.feedError'), action: { label: t('common.retry'), onPress: retry } }),
+        showToast({
+          kind: 'error',
+          message: t('network.feedError'),
+          action: { label: t('common.retry'), onPress: retry },
+        }),
       [t],
     ),
   );

@@ -14,7 +14,9 @@ const PRESET_SECONDS = [0, 15, 30, 60, 90];
 const STEP_SECONDS = 5;
 
 export function formatTvDelay(delaySeconds: number, t: TFunction): string {
-  return delaySeconds === 0 ? t('network.tvDelay.off') : t('network.tvDelay.seconds', { count: delaySeconds });
+  return delaySeconds === 0
+    ? t('network.tvDelay.off')
+    : t('network.tvDelay.seconds', { count: delaySeconds });
 }
 
 /** Sets the TV delay. The choice applies on confirmation, because each change reloads what is live. */
@@ -24,7 +26,9 @@ export function TvDelaySheet({ onClose }: { onClose: () => void }): ReactElement
   const [storedSeconds, setStoredSeconds] = usePreference('tvDelaySeconds');
   const [seconds, setSeconds] = useState(storedSeconds);
   // Without this, the sheet's own pan gesture takes the drag from the slider on Android.
-  const [sliderGesture] = useState(() => Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true));
+  const [sliderGesture] = useState(() =>
+    Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true),
+  );
 
   const applyDelay = (): void => {
     onClose();

@@ -50,7 +50,9 @@ export function createDeviceNotifier(): Notifier {
       }),
     async listScheduled() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier, content }) => ({ ...content.data, id: identifier }) as ScheduledAlert);
+      return requests.map(
+        ({ identifier, content }) => ({ ...content.data, id: identifier }) as ScheduledAlert,
+      );
     },
     cancel: (alertId) => Notifications.cancelScheduledNotificationAsync(alertId),
     subscribeToTaps(onTap) {

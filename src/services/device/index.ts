@@ -1,8 +1,12 @@
 import type { PlatformServices } from '../types';
+import { createDeviceFileStore } from './deviceFileStore';
 import { createDeviceMedia } from './deviceMedia';
+import { createDeviceNotifier } from './deviceNotifier';
 
 export function createDeviceServices(): PlatformServices {
   return {
+    fileStore: createDeviceFileStore(),
     media: createDeviceMedia(),
+    notifier: createDeviceNotifier(),
   };
 }
