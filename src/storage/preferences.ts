@@ -12,6 +12,7 @@ const preferencesSchema = z.object({
   isKickoffAlertEnabled: z.boolean().catch(true),
   isGoalAlertEnabled: z.boolean().catch(true),
   tvDelaySeconds: z.int().min(0).max(MAX_TV_DELAY_SECONDS).catch(0),
+  feedbackDraft: z.string().catch(''),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
