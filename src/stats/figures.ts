@@ -2,37 +2,34 @@ import type { AnalyzedEvent } from './analyzedEvents';
 import { getInfluenceScore } from './influence';
 import { FINAL_THIRD_X, GRID_CELL_COUNT } from './zones';
 
-const ZERO_COUNTS = {
-  passCount: 0,
-  completedPassCount: 0,
-  finalThirdPassCount: 0,
-  crossCount: 0,
-  completedCrossCount: 0,
-  takeOnCount: 0,
-  completedTakeOnCount: 0,
-  tackleCount: 0,
-  successfulTackleCount: 0,
-  interceptionCount: 0,
-  successfulInterceptionCount: 0,
-  clearanceCount: 0,
-  foulCount: 0,
-  shotCount: 0,
-  shotOnTargetCount: 0,
-  goalCount: 0,
-  ownGoalCount: 0,
-  chanceCreatedCount: 0,
-  assistCount: 0,
-  yellowCardCount: 0,
-  redCardCount: 0,
-  /** On-ball events: the sum of `heatGrid`. */
-  actionCount: 0,
-  expectedGoals: 0,
-};
+export const COUNT_FIELDS = [
+  'passCount',
+  'completedPassCount',
+  'finalThirdPassCount',
+  'crossCount',
+  'completedCrossCount',
+  'takeOnCount',
+  'completedTakeOnCount',
+  'tackleCount',
+  'successfulTackleCount',
+  'interceptionCount',
+  'successfulInterceptionCount',
+  'clearanceCount',
+  'foulCount',
+  'shotCount',
+  'shotOnTargetCount',
+  'goalCount',
+  'ownGoalCount',
+  'chanceCreatedCount',
+  'assistCount',
+  'yellowCardCount',
+  'redCardCount',
+  'actionCount',
+  'expectedGoals',
+] as const;
 
-/** The figures that add up across players and across ranges. */
-export type Counts = typeof ZERO_COUNTS;
-
-export const COUNT_FIELDS = Object.keys(ZERO_COUNTS) as readonly (keyof Counts)[];
+/** The figures that add up across players and across ranges. `actionCount` counts on-ball events. */
+export type Counts = Record<(typeof COUNT_FIELDS)[number], number>;
 
 /** The statistics of one team or player over a range. */
 export interface Figures extends Counts {
@@ -44,8 +41,34 @@ export interface Figures extends Counts {
 }
 
 export function createFigures(): Figures {
-  const heatGrid = new Array<number>(GRID_CELL_COUNT).fill(0);
-  return { ...ZERO_COUNTS, passAccuracy: null, influenceScore: 0, heatGrid };
+  return {
+    passCount: 0,
+    completedPassCount: 0,
+    finalThirdPassCount: 0,
+    crossCount: 0,
+    completedCrossCount: 0,
+    takeOnCount: 0,
+    completedTakeOnCount: 0,
+    tackleCount: 0,
+    successfulTackleCount: 0,
+    interceptionCount: 0,
+    successfulInterceptionCount: 0,
+    clearanceCount: 0,
+    foulCount: 0,
+    shotCount: 0,
+    shotOnTargetCount: 0,
+    goalCount: 0,
+    ownGoalCount: 0,
+    chanceCreatedCount: 0,
+    assistCount: 0,
+    yellowCardCount: 0,
+    redCardCount: 0,
+    actionCount: 0,
+    expectedGoals: 0,
+    passAccuracy: null,
+    influenceScore: 0,
+    heatGrid: new Array<number>(GRID_CELL_COUNT).fill(0),
+  };
 }
 
 /** Returns `part` of `total` as a whole percentage with halves rounded up, or null when `total` is 0. */
