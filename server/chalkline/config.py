@@ -1,11 +1,20 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Literal, Self
 
+import limits
 from fastapi import Depends, Request
-from pydantic import HttpUrl, PositiveFloat, PositiveInt, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, HttpUrl, PositiveFloat, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def check_rate_limit(value: str) -> str:
+    limits.parse(value)
+    return value
+
+
+RateLimit = Annotated[str, AfterValidator(check_rate_limit)]
 
 
 class Settings(BaseSettings):
@@ -29,6 +38,35 @@ class Settings(BaseSettings):
     socket_max_connections_per_address: PositiveInt = 200
     socket_heartbeat_seconds: PositiveFloat = 10
     socket_send_timeout_seconds: PositiveFloat = 10
+
+    broker_url: str | None = None
+    broker_namespace: str = "chalkline"
+    job_retry_seconds: PositiveFloat = 10
+    job_lease_seconds: PositiveFloat = 60
+
+    smtp_host: str | None = None
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: EmailStr | None = None
+    feedback_recipient: EmailStr | None = None
+
+    secret_key: SecretStr | None = Field(default=None, min_length=32)
+    access_token_lifetime_seconds: PositiveInt = 8 * 3600
+    login_rate_limit: RateLimit = "10/5 minutes"
+    feedback_rate_limit: RateLimit = "30/hour"
+
+    @property
+    def redis_url(self) -> str | None:
+        is_redis = self.broker_url and self.broker_url.startswith(("redis://", "rediss://"))
+        return self.broker_url if is_redis else None
+
+    @model_validator(mode="after")
+    def check_mail_settings(self) -> Self:
+        if self.smtp_host and not (self.mail_from and self.feedback_recipient):
+            raise ValueError("SMTP_HOST requires MAIL_FROM and FEEDBACK_RECIPIENT")
+        return self
 
 
 @cache

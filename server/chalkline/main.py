@@ -6,16 +6,26 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
 
 from chalkline import health
+from chalkline.accounts.router import router as accounts_router
 from chalkline.config import Settings, load_settings
 from chalkline.database import open_database
 from chalkline.errors import ERROR_RESPONSES, add_error_handlers
 from chalkline.facts.router import router as facts_router
+from chalkline.feedback.models import FeedbackRow
+from chalkline.feedback.router import router as feedback_router
+from chalkline.imports.models import ImportRow
+from chalkline.imports.router import router as imports_router
+from chalkline.jobs.broker import TaskName
+from chalkline.jobs.queue import JobQueue
 from chalkline.matches.changes import CHECK_INTERVAL_SECONDS, ChangeWatcher
 from chalkline.matches.response_cache import ResponseCache
 from chalkline.matches.router import router as matches_router
+from chalkline.rate_limits import RateLimiter
 from chalkline.scheduling import Scheduler
+from chalkline.support.router import router as support_router
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+JOB_TABLES = {TaskName.DELIVER_FEEDBACK: FeedbackRow, TaskName.RUN_IMPORT: ImportRow}
 
 
 @asynccontextmanager
@@ -30,6 +40,11 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         await watcher.load_latest_revision()
         await scheduler.repeat_job(watcher.check_for_changes, CHECK_INTERVAL_SECONDS)
 
+        job_queue = JobQueue(settings, session_factory, JOB_TABLES)
+        await scheduler.repeat_job(job_queue.enqueue_due_jobs, settings.job_retry_seconds)
+
+        app.state.job_queue = job_queue
+        app.state.rate_limiter = RateLimiter(settings)
         app.state.session_factory = session_factory
         app.state.change_watcher = watcher
         app.state.response_cache = ResponseCache(
@@ -56,6 +71,10 @@ def create_app(settings: Settings) -> FastAPI:
     app.include_router(matches_router)
     app.include_router(facts_router)
     app.include_router(health.router)
+    app.include_router(feedback_router)
+    app.include_router(accounts_router)
+    app.include_router(imports_router)
+    app.include_router(support_router)
     return app
 
 
