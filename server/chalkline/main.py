@@ -11,12 +11,17 @@ from chalkline.config import Settings, load_settings
 from chalkline.database import open_database
 from chalkline.errors import ERROR_RESPONSES, add_error_handlers
 from chalkline.facts.router import router as facts_router
+from chalkline.feed.on_demand import OnDemandBackfill
+from chalkline.feed.service import poll_feed
 from chalkline.feedback.models import FeedbackRow
 from chalkline.feedback.router import router as feedback_router
 from chalkline.imports.models import ImportRow
 from chalkline.imports.router import router as imports_router
 from chalkline.jobs.broker import TaskName
 from chalkline.jobs.queue import JobQueue
+from chalkline.live.hub import LiveHub
+from chalkline.live.limits import ConnectionLimiter
+from chalkline.live.router import router as live_router
 from chalkline.matches.changes import CHECK_INTERVAL_SECONDS, ChangeWatcher
 from chalkline.matches.response_cache import ResponseCache
 from chalkline.matches.router import router as matches_router
@@ -43,8 +48,20 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         job_queue = JobQueue(settings, session_factory, JOB_TABLES)
         await scheduler.repeat_job(job_queue.enqueue_due_jobs, settings.job_retry_seconds)
 
+        synchronizer = None
+        if settings.feed_url:
+            synchronizer = await stack.enter_async_context(poll_feed(settings, session_factory, watcher))
+        backfill = OnDemandBackfill(synchronizer)
+        live_hub = LiveHub(session_factory, backfill, scheduler, settings.socket_heartbeat_seconds)
+        watcher.add_listener(live_hub.notify_change)
+
         app.state.job_queue = job_queue
         app.state.rate_limiter = RateLimiter(settings)
+        app.state.backfill = backfill
+        app.state.live_hub = live_hub
+        app.state.connection_limiter = ConnectionLimiter(
+            settings.socket_max_connections, settings.socket_max_connections_per_address
+        )
         app.state.session_factory = session_factory
         app.state.change_watcher = watcher
         app.state.response_cache = ResponseCache(
@@ -69,6 +86,7 @@ def create_app(settings: Settings) -> FastAPI:
     )
     # Routes are tried in order, so the most requested come first.
     app.include_router(matches_router)
+    app.include_router(live_router)
     app.include_router(facts_router)
     app.include_router(health.router)
     app.include_router(feedback_router)

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query, Request, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from chalkline.errors import ApiError
+from chalkline.feed.on_demand import get_backfill
 from chalkline.matches import queries
 from chalkline.matches.parameters import AfterSeq, CompetitionId, DelaySeconds, MatchId
 from chalkline.matches.records import TEXT_PATTERN, Id, Instant
@@ -29,7 +30,7 @@ async def get_match_events(
     """The match, its possession samples and its events after `afterSeq`, as one snapshot."""
 
     async def load(session: AsyncSession) -> bytes:
-        snapshot = await queries.require_snapshot(session, match_id, delay_seconds)
+        snapshot = await get_backfill(request).load_complete_snapshot(session, match_id, delay_seconds)
         return await serialize_update(session, snapshot, after_seq)
 
     return await get_response_cache(request).get_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
@@ -38,7 +39,7 @@ async def get_match_events(
 @router.get("/matches/{matchId}/possession", response_model=list[PossessionSample])
 async def get_possession(request: Request, match_id: MatchId, delay_seconds: DelaySeconds = 0) -> Response:
     async def load(session: AsyncSession) -> bytes:
-        snapshot = await queries.require_snapshot(session, match_id, delay_seconds)
+        snapshot = await get_backfill(request).load_complete_snapshot(session, match_id, delay_seconds)
         return snapshot.serialize_possession()
 
     return await get_response_cache(request).get_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
@@ -67,7 +68,7 @@ async def get_match(request: Request, match_id: MatchId, delay_seconds: DelaySec
     """The match and its lineups."""
 
     async def load(session: AsyncSession) -> MatchDetail:
-        snapshot = await queries.require_snapshot(session, match_id, delay_seconds)
+        snapshot = await get_backfill(request).load_snapshot(session, match_id, delay_seconds)
         return MatchDetail(match=snapshot.match, players=await queries.load_players(session, match_id))
 
     return await get_response_cache(request).get_response(request, load, match_id=match_id, delay_seconds=delay_seconds)

@@ -1,0 +1,157 @@
+"""Fetches from the feed and stores the result. The poller decides when."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import replace
+
+from cachetools import TTLCache
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from chalkline.clock import get_current_time
+from chalkline.config import Settings
+from chalkline.database import SessionFactory
+from chalkline.feed.backoff import Backoff
+from chalkline.feed.client import FeedClient, FeedError, FeedNotFoundError
+from chalkline.feed.fixtures import store_competition, store_fixtures
+from chalkline.matches.changes import ChangeWatcher
+from chalkline.matches.enums import MatchStatus
+from chalkline.matches.ingest import MatchDelivery, apply_delivery, begin_ingest
+from chalkline.matches.models import MatchRow
+from chalkline.matches.records import CompetitionRecord
+from chalkline.scheduling import Scheduler
+
+logger = logging.getLogger(__name__)
+
+MAX_CATCH_UP_ROUNDS = 3
+MAX_TRACKED_MATCH_COUNT = 1000
+
+
+class FeedSynchronizer:
+    def __init__(
+        self,
+        client: FeedClient,
+        session_factory: SessionFactory,
+        watcher: ChangeWatcher,
+        scheduler: Scheduler,
+        settings: Settings,
+    ) -> None:
+        self._client = client
+        self._session_factory = session_factory
+        self._watcher = watcher
+        self._scheduler = scheduler
+        self._settings = settings
+        self._ingest_lock = asyncio.Lock()
+        self._running_syncs: dict[str, asyncio.Task[bool]] = {}
+        self._backoffs: dict[str, Backoff] = {}
+        self._recent_possession_fetches: TTLCache[str, bool] = TTLCache(
+            MAX_TRACKED_MATCH_COUNT, settings.feed_possession_interval_seconds
+        )
+
+    async def sync_fixtures(self) -> bool:
+        """Store every competition's fixture list, and return whether all of them were fetched."""
+        try:
+            competitions = await self._client.fetch_competitions()
+        except FeedError as error:
+            logger.warning("Competitions were not updated: %s", error)
+            return False
+        return all(await asyncio.gather(*map(self._sync_competition, competitions, range(len(competitions)))))
+
+    def get_failure_count(self, match_id: str) -> int:
+        return backoff.failure_count if (backoff := self._backoffs.get(match_id)) else 0
+
+    def start_match_sync(self, match_id: str) -> asyncio.Task[bool] | None:
+        """Return the match's running sync, a new one, or None during its backoff. The task's result is its success."""
+        if match_id not in self._running_syncs:
+            if (backoff := self._backoffs.get(match_id)) and backoff.is_waiting():
+                return None
+            self._running_syncs[match_id] = self._scheduler.start_task(self._run_match_sync(match_id))
+        return self._running_syncs[match_id]
+
+    @asynccontextmanager
+    async def _open_transaction(self) -> AsyncIterator[tuple[AsyncSession, int]]:
+        # The database would serialise these too, but SQLite makes a waiting writer sleep and retry.
+        async with self._ingest_lock, self._session_factory.begin() as session:
+            yield session, await begin_ingest(session)
+        await self._watcher.check_for_changes()
+
+    async def _sync_competition(self, competition: CompetitionRecord, sort_index: int) -> bool:
+        try:
+            teams, records = await self._client.fetch_fixtures(competition.id)
+        except FeedNotFoundError:
+            teams, records = [], []
+        except FeedError as error:
+            logger.warning("Competition %r was not updated: %s", competition.id, error)
+            return False
+        async with self._open_transaction() as (session, revision):
+            await store_competition(session, competition, sort_index)
+            await store_fixtures(session, competition, teams, records, revision)
+        return True
+
+    async def _run_match_sync(self, match_id: str) -> bool:
+        try:
+            await self._sync_match(match_id)
+        except Exception as error:
+            logger.warning("Match %r was not updated: %s", match_id, error, exc_info=not isinstance(error, FeedError))
+            backoff = Backoff(self._settings.feed_match_interval_seconds, self._settings.feed_max_backoff_seconds)
+            self._backoffs.setdefault(match_id, backoff).record_failure()
+            return False
+        finally:
+            del self._running_syncs[match_id]
+        self._backoffs.pop(match_id, None)
+        return True
+
+    async def _sync_match(self, match_id: str) -> None:
+        async with self._session_factory() as session:
+            after_seq = (await session.exec(select(MatchRow.last_event_seq).where(MatchRow.id == match_id))).one()
+        delivery = await self._fetch_delivery(match_id, after_seq)
+
+        # A finished match is not polled again, so its sync is complete only with the final samples.
+        is_finished = delivery.record is not None and delivery.record.status == MatchStatus.FINISHED
+        possession_error = None
+        if is_finished or match_id not in self._recent_possession_fetches:
+            self._recent_possession_fetches[match_id] = True
+            try:
+                delivery = replace(delivery, possession=await self._client.fetch_possession(match_id))
+            except FeedError as error:
+                possession_error = error
+
+        is_complete = not (is_finished and possession_error)
+        await self._store_delivery(match_id, delivery, is_complete)
+        if not is_complete:
+            raise FeedError(f"the final possession samples are missing: {possession_error}")
+        if possession_error:
+            logger.warning("Possession of match %r was not updated: %s", match_id, possession_error)
+
+    async def _fetch_delivery(self, match_id: str, after_seq: int) -> MatchDelivery:
+        """Fetch the events and then the match, again if the match is ahead, so that a score arrives with its goal."""
+        delivery = MatchDelivery(last_seq=after_seq)
+        for round_index in range(MAX_CATCH_UP_ROUNDS):
+            batch = await self._client.fetch_events(match_id, delivery.last_seq)
+            if round_index > 0 and batch.last_seq == delivery.last_seq:
+                break
+            try:
+                record, players = await self._client.fetch_match(match_id)
+            except FeedNotFoundError:
+                logger.warning("Match %r is no longer in the feed; its stored data stays", match_id)
+                record, players = None, []
+            delivery = MatchDelivery(record, players, events=[*delivery.events, *batch.events], last_seq=batch.last_seq)
+            if record is None or record.last_event_seq <= delivery.last_seq:
+                break
+        return delivery
+
+    async def _store_delivery(self, match_id: str, delivery: MatchDelivery, is_complete: bool) -> None:
+        async with self._open_transaction() as (session, revision):
+            match = await session.get_one(MatchRow, match_id)
+            # Another worker has stored a later fetch in the meantime.
+            if delivery.last_seq < match.last_event_seq:
+                return
+            await apply_delivery(session, match, delivery, revision)
+            match.is_backfilled = True
+            match.is_sync_due = not is_complete
+            match.feed_synced_at = get_current_time()
+            if record := delivery.record:
+                match.feed_event_seq = record.last_event_seq
+                match.synced_signature = record.signature
