@@ -7,6 +7,7 @@ export { default as feedback } from './feedback.json';
 export { default as following } from './following.json';
 export { default as hub } from './hub.json';
 export { default as network } from './network.json';
+export { default as pitch } from './pitch.json';
 export { default as players } from './players.json';
 export { default as preMatch } from './preMatch.json';
 export { default as saved } from './saved.json';

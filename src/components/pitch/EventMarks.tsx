@@ -1,0 +1,92 @@
+import { memo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import type { EventOutcome } from '@/api/generated';
+import { pitchColours } from '@/config/theme';
+import type { AnalyzedEvent } from '@/stats';
+
+import { buildMarkLayers, getDensity, type ArrowLayer } from './markLayers';
+import { layOutMarks } from './marks';
+import type { PitchProjection } from './projection';
+
+export const OUTCOME_COLOURS: Record<EventOutcome, string> = {
+  success: pitchColours.success,
+  fail: pitchColours.failure,
+  none: pitchColours.label,
+};
+
+/** Skips a path whose data has not changed, which is most of them during a period drag. */
+const MemoizedPath = memo(Path);
+
+interface ArrowsProps extends ArrowLayer {
+  outcome: EventOutcome;
+  opacity: number;
+  lineWidth: number;
+}
+
+const Arrows = memo(function Arrows({ lines, heads, startDots, outcome, opacity, lineWidth }: ArrowsProps) {
+  const colour = OUTCOME_COLOURS[outcome];
+  const stroke = { fill: 'none', stroke: colour, strokeOpacity: opacity, strokeWidth: lineWidth };
+  if (outcome === 'fail') {
+    return (
+      <>
+        <Path d={lines} {...stroke} strokeDasharray={[lineWidth * 3, lineWidth * 2.4]} />
+        <Path d={startDots} {...stroke} />
+        <Path d={heads} fill={colour} fillOpacity={opacity} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Path d={lines} {...stroke} />
+      <Path d={heads + startDots} fill={colour} fillOpacity={opacity} />
+    </>
+  );
+});
+
+interface EventMarksProps {
+  events: readonly AnalyzedEvent[];
+  projection: PitchProjection;
+  /** Draws only the first events, in the positions and style that they have among all of `events`. */
+  visibleCount?: number;
+}
+
+/** Draws `events` inside a `Pitch`, with a number of SVG nodes that does not depend on their count. */
+export const EventMarks = memo(function EventMarks({
+  events,
+  projection,
+  visibleCount = events.length,
+}: EventMarksProps): ReactElement {
+  const { markScale } = projection;
+  const marks = layOutMarks(events, projection);
+  const density = getDensity(marks.filter(({ end }) => end !== null).length);
+  const layers = buildMarkLayers(marks.slice(0, visibleCount), density, markScale);
+  const lineWidth = density.lineWidth * markScale;
+  const solidEdge = { stroke: pitchColours.grass, strokeWidth: 0.6 * markScale };
+  const hollowEdge = { strokeWidth: 1.4 * markScale, strokeLinejoin: 'round' } as const;
+  return (
+    <>
+      {layers.successArrows.map((layer, index) => (
+        <Arrows key={index} {...layer} outcome="success" opacity={density.opacity} lineWidth={lineWidth} />
+      ))}
+      <Arrows {...layers.neutralArrows} outcome="none" opacity={density.opacity} lineWidth={lineWidth} />
+      <Arrows {...layers.failArrows} outcome="fail" opacity={density.failureOpacity} lineWidth={lineWidth} />
+      <MemoizedPath d={layers.shapes.none} fill={pitchColours.label} {...solidEdge} />
+      <MemoizedPath
+        d={layers.shapes.fail}
+        fill={pitchColours.failure}
+        fillOpacity={0.12}
+        stroke={pitchColours.failure}
+        {...hollowEdge}
+      />
+      <Arrows {...layers.goalArrows} outcome="success" opacity={1} lineWidth={1.3 * markScale} />
+      <MemoizedPath
+        d={layers.goalRings}
+        fill={pitchColours.grass}
+        stroke={pitchColours.chalk}
+        {...hollowEdge}
+      />
+      <MemoizedPath d={layers.shapes.success} fill={pitchColours.success} {...solidEdge} />
+    </>
+  );
+});

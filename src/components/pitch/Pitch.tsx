@@ -1,0 +1,56 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { pitchColours } from '@/config/theme';
+
+import { buildLinesPath, buildSpotsPath, buildStripesPath } from './markings';
+import type { PitchProjection } from './projection';
+
+const MIN_LINE_WIDTH = 0.75;
+
+const Markings = memo(function Markings({ projection }: { projection: PitchProjection }): ReactElement {
+  return (
+    <>
+      <Path d={buildStripesPath(projection)} fill={pitchColours.stripe} />
+      <Path
+        d={buildLinesPath(projection)}
+        fill="none"
+        stroke={pitchColours.line}
+        strokeWidth={Math.max(projection.markScale, MIN_LINE_WIDTH)}
+      />
+      <Path d={buildSpotsPath(projection)} fill={pitchColours.line} />
+    </>
+  );
+});
+
+export interface PitchProps {
+  projection: PitchProjection;
+  /** What a screen reader announces. Without it the drawing is decorative. */
+  summary?: string;
+  /** SVG elements, placed with `projection.project`. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Pitch({ projection, summary, children, testID }: PitchProps): ReactElement {
+  const { width, height } = projection;
+  return (
+    <View
+      accessible={summary !== undefined}
+      role={summary === undefined ? undefined : 'img'}
+      aria-label={summary}
+      testID={testID}
+      style={[styles.grass, { width, height }]}
+    >
+      <Svg width={width} height={height}>
+        <Markings projection={projection} />
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grass: { backgroundColor: pitchColours.grass, overflow: 'hidden' },
+});

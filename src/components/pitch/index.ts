@@ -1,0 +1,16 @@
+export { getChalkboardView, type ChalkboardView } from './chalkboardView';
+export * from './descriptions';
+export { EventMarks, OUTCOME_COLOURS } from './EventMarks';
+export { findNearestMark } from './hitTest';
+export { AttackLabel, Legend } from './Legend';
+export { listLegendItems, type LegendItem } from './legendItems';
+export { MarkGlyph, type GlyphShape } from './MarkGlyph';
+export { CATEGORY_SHAPES, getShotRadius, layOutMarks, type Mark } from './marks';
+export { buildArrowPaths, buildCirclePath, buildLinePath, getDistance, moveToward } from './paths';
+export { Pitch } from './Pitch';
+export { PitchFrame } from './PitchFrame';
+export * from './projection';
+export { SelectedMark } from './SelectedMark';
+export { separateDiscs, type Disc } from './separateDiscs';
+export { useProjection } from './useProjection';
+export { ZoneHighlight } from './ZoneHighlight';
