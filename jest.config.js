@@ -11,6 +11,11 @@ const transformedPackages = [
   'd3-',
 ];
 
+const transformIgnorePatterns = [`/node_modules/(?!(${transformedPackages.join('|')}))`];
+
+/** Tools that run in Node and never on a phone. */
+const toolDirectories = ['<rootDir>/dev/feed', '<rootDir>/dev/stack', '<rootDir>/bench'];
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -22,7 +27,21 @@ const createProject = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
-  transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
+  testPathIgnorePatterns: ['/node_modules/', ...toolDirectories],
+  transformIgnorePatterns,
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+const toolsProject = {
+  displayName: 'tools',
+  roots: toolDirectories,
+  // The match generator runs several times slower when it reaches Math through the sandbox's global object.
+  sandboxInjectedGlobals: ['Math'],
+  transform: { '\\.(ts|m?js)$': 'babel-jest' },
+  testMatch: ['**/*.test.ts'],
+  transformIgnorePatterns,
+};
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android'), toolsProject],
+  testTimeout: 30_000,
+};

@@ -6,12 +6,15 @@ import { countGoals } from './score';
 export class ServedMatch {
   /** The period of the match clock. `file.match.minute` holds its minute. */
   period = 1;
+  private readonly eventsById: Map<string, FeedEvent>;
 
   private constructor(
     readonly file: MatchFile,
     private pendingEvents: FeedEvent[],
     private pendingSamples: PossessionSample[],
-  ) {}
+  ) {
+    this.eventsById = new Map(file.events.map((event) => [event.id, event]));
+  }
 
   /** Serves `file` exactly as it is, invalid records included. */
   static fromFile(file: MatchFile): ServedMatch {
@@ -39,7 +42,7 @@ export class ServedMatch {
   }
 
   findEvent(eventId: string): FeedEvent | undefined {
-    return this.file.events.findLast(({ id }) => id === eventId);
+    return this.eventsById.get(eventId);
   }
 
   /** Appends `event` to the log under the next seq. An id that is already there is a correction. */
@@ -52,6 +55,7 @@ export class ServedMatch {
     match.homeScore += addedHome - removedHome;
     match.awayScore += addedAway - removedAway;
     events.push(delivered);
+    this.eventsById.set(delivered.id, delivered);
     return delivered;
   }
 
@@ -74,8 +78,8 @@ export class ServedMatch {
 
   /** Delivers the first half for `halftime`, or the whole script for `finished`, and sets that status. */
   playUntilBreak(status: 'halftime' | 'finished'): void {
-    const period = status === 'halftime' ? 1 : (this.pendingEvents.at(-1)?.period ?? this.period);
-    this.playUntil({ period: status === 'halftime' ? 1 : Math.max(period, 2), seconds: Infinity });
+    const lastPeriod = Math.max(2, this.pendingEvents.at(-1)?.period ?? this.period);
+    this.playUntil({ period: status === 'halftime' ? 1 : lastPeriod, seconds: Infinity });
     this.setStatus(status);
   }
 

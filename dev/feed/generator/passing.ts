@@ -63,7 +63,7 @@ export function playPass(state: MatchState, isDecisive: boolean): void {
   });
 
   const lengthMetres = getDistanceMetres(ball, end);
-  const risk = 0.083 + Math.max(0, end.x - ball.x) * 0.008 + Math.max(0, end.x - 68) * 0.008;
+  const risk = 0.091 + Math.max(0, end.x - ball.x) * 0.008 + Math.max(0, end.x - 68) * 0.008;
   const isComplete = !random.drawBoolean(risk * (isDecisive ? 0.3 : 1 - state.advantage));
   state.recordAction({ type: 'pass', outcome: isComplete ? 'success' : 'fail', end });
   state.advanceClock(random.drawUniform(1.2, 3.1) + lengthMetres / 20);
