@@ -3,7 +3,7 @@ import type { PlayOptions } from './generator/generateMatch';
 /** Over 1,500 events, with five goals, a correction, a missed penalty and a red card. */
 export const SHOWCASE_PLAY: PlayOptions = {
   seed: 'showcase',
-  tempo: 1.4,
+  tempo: 1.5,
   hasCorrection: true,
   incidents: [
     { type: 'goal', side: 'home', minute: 11 },
