@@ -80,3 +80,14 @@ export interface Theme {
 
 export const darkTheme: Theme = { isDark: true, colours: darkColours };
 export const lightTheme: Theme = { isDark: false, colours: lightColours };
+
+/** Hues that tell competitions apart, as they have no logos. */
+export const accentColours = [
+  '#b794f6',
+  '#f6a35c',
+  '#63b3ff',
+  '#ff8091',
+  '#c6e85a',
+  '#f6c945',
+  '#5ad8cf',
+] as const;
