@@ -5,7 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { Billing } from '@/services/billing';
 import { saveEntitlement, useEntitlementStore } from '@/storage/entitlement';
 
-async function checkEntitlement(billing: Billing): Promise<void> {
+export async function checkEntitlement(billing: Billing): Promise<void> {
   const lastEntitlement = useEntitlementStore.getState().entitlement;
   // Ends an elapsed grace period even when the store never answers.
   saveEntitlement(lastEntitlement);
