@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 
 import type { Services } from '@/services/types';
 
-import { App } from '../App';
 import { fakeBilling } from './billing/fakeBilling';
+import { DevApp } from './DevApp';
 import { getServerPort } from './ports';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each set of services loads only on its own platform. */
@@ -29,4 +29,4 @@ function getServerUrl(): string {
 
 const services: Services = { ...createPlatformServices(), serverUrl: getServerUrl(), billing: fakeBilling };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(DevApp, { services }));

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
+
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';
 
@@ -10,6 +12,9 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Main" component={MainTabs} />
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="Subscribe" component={SubscribeScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
