@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
+import { MatchScreen } from '@/screens/match/MatchScreen';
 
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';
@@ -15,6 +16,8 @@ export function RootStack(): ReactElement {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Subscribe" component={SubscribeScreen} />
       </Stack.Group>
+      {/* A swipe back starts at the screen's edge only, since a sideways drag selects a period. */}
+      <Stack.Screen name="Match" component={MatchScreen} options={{ fullScreenGestureEnabled: false }} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,17 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
-import type { RootStackParamList } from './types';
+import type { HubTabParamList, RootStackParamList } from './types';
+
+const matchPaths = {
+  path: 'matches/:matchId',
+  screens: {
+    Timeline: '',
+    Chalkboard: 'chalkboard',
+    Compare: 'compare',
+    Players: 'players',
+    BuildUps: 'build-ups',
+  } satisfies Record<keyof HubTabParamList, string>,
+};
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['chalkline://'],
@@ -18,7 +29,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
           Settings: 'settings',
         },
       },
-      Match: 'matches/:matchId',
+      Match: matchPaths,
       PlayerDetail: 'matches/:matchId/players/:playerId',
       SecondScreen: 'matches/:matchId/second-screen',
       Subscribe: 'subscribe',

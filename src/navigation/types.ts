@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '@/services/access';
@@ -16,11 +17,24 @@ export type MainTabParamList = {
   Settings: undefined;
 };
 
+export type HubTabParamList = {
+  Timeline: undefined;
+
+  Chalkboard: undefined;
+
+  Compare: undefined;
+
+  Players: undefined;
+
+  /** `goalId` is the id of the goal event whose build-up plays. */
+  BuildUps: { goalId: string } | undefined;
+};
+
 export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
 
   /** Pre-Match before kick-off, and the Match Hub after it. */
-  Match: { matchId: string };
+  Match: { matchId: string } & Partial<NavigatorScreenParams<HubTabParamList>>;
 
   PlayerDetail: { matchId: string; playerId: string };
 
@@ -36,6 +50,11 @@ export type RootStackParamList = {
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Name
+>;
+
+export type HubTabProps<Name extends keyof HubTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<HubTabParamList, Name>,
+  RootScreenProps<'Match'>
 >;
 
 declare global {

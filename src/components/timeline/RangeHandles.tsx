@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii } from '@/config/theme';
+import { createStyles } from '@/context/ThemeContext';
+import { clampRange, type MinuteRange } from '@/stats';
+
+import { moveEdge } from './rangeDrag';
+import { getEdgeX, type RangeEdge, type TimeScale } from './timeScale';
+
+const HANDLE_WIDTH = 12;
+const EDGES: readonly RangeEdge[] = ['startMinute', 'endMinute'];
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface RangeHandlesProps {
+  scale: TimeScale;
+  range: MinuteRange;
+  top: number;
+  height: number;
+  onAdjust: (range: MinuteRange) => void;
+}
+
+/** The two grips of a range. Touches go to the gesture around them; screen readers adjust them by a minute. */
+export function RangeHandles({ scale, range, top, height, onAdjust }: RangeHandlesProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { lastMinute } = scale;
+  return (
+    <>
+      {EDGES.map((edge) => {
+        const minute = clampRange(range, lastMinute)[edge];
+        return (
+          <View
+            key={edge}
+            accessible
+            role="slider"
+            aria-label={t(`timeline.period.${edge}`)}
+            aria-valuemin={0}
+            aria-valuemax={lastMinute}
+            aria-valuenow={minute}
+            aria-valuetext={t('timeline.period.minute', { minute })}
+            accessibilityActions={ADJUST_ACTIONS}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+              onAdjust(moveEdge(range, edge, minute + (actionName === 'increment' ? 1 : -1), lastMinute))
+            }
+            style={[
+              styles.handle,
+              { top, height, transform: [{ translateX: getEdgeX(scale, edge, minute) }] },
+            ]}
+          >
+            <View style={styles.grip} />
+          </View>
+        );
+      })}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colours }) => ({
+  handle: {
+    position: 'absolute',
+    left: -HANDLE_WIDTH / 2,
+    width: HANDLE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colours.primary,
+  },
+  grip: { width: 4, height: 10, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colours.onPrimary },
+}));
