@@ -1,3 +1,6 @@
+export { BuildUpBoard } from './buildUp/BuildUpBoard';
+export { getBuildUpView } from './buildUp/layout';
+export * from './buildUp/steps';
 export { getChalkboardView, type ChalkboardView } from './chalkboardView';
 export * from './descriptions';
 export { EventMarks, OUTCOME_COLOURS } from './EventMarks';
@@ -9,6 +12,9 @@ export { CATEGORY_SHAPES, getShotRadius, layOutMarks, type Mark } from './marks'
 export { buildArrowPaths, buildCirclePath, buildLinePath, getDistance, moveToward } from './paths';
 export { Pitch } from './Pitch';
 export { PitchFrame } from './PitchFrame';
+export { HeatGridBoard } from './players/HeatGridBoard';
+export { InfluenceBoard } from './players/InfluenceBoard';
+export { PassNetworkBoard } from './players/PassNetworkBoard';
 export * from './projection';
 export { SelectedMark } from './SelectedMark';
 export { separateDiscs, type Disc } from './separateDiscs';

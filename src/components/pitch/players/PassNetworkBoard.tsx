@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import type { Player } from '@/api/generated';
+import { pitchColours } from '@/config/theme';
+import type { PassNetwork } from '@/stats';
+import type { TeamColours } from '@/utils/teamColours';
+
+import { buildLinePath } from '../paths';
+import { Pitch } from '../Pitch';
+import type { PitchProjection } from '../projection';
+import { PlayerMarker } from './PlayerMarker';
+import { layOutPlayerNodes } from './playerNodes';
+import { getReveal } from './reveal';
+
+/** Weaker links are left out, so that the strong ones stay readable. */
+const MAX_LINK_COUNT = 22;
+const SUMMARY_LINK_COUNT = 5;
+const MIN_LINK_WIDTH = 0.7;
+const MAX_LINK_WIDTH = 6;
+const MIN_LINK_OPACITY = 0.14;
+const MAX_LINK_OPACITY = 0.8;
+
+interface PassNetworkBoardProps {
+  network: PassNetwork;
+  /** The team's colours for the dark theme. */
+  colours: TeamColours;
+  projection: PitchProjection;
+  /** From 0 to 1. Links appear in turn, the strongest first. */
+  progress?: number;
+  onPressPlayer?: (playerId: string) => void;
+}
+
+/** A team at its average positions. Links grow with the passes of a pair, and discs with those of a player. */
+export function PassNetworkBoard({
+  network: { positions, combinations },
+  colours,
+  projection,
+  progress = 1,
+  onPressPlayer,
+}: PassNetworkBoardProps): ReactElement {
+  const { t } = useTranslation();
+  const countPasses = (player: Player): number =>
+    combinations.reduce(
+      (sum, { players, passCount }) => (players.includes(player) ? sum + passCount : sum),
+      0,
+    );
+  const nodes = layOutPlayerNodes(positions, countPasses, projection);
+  const links = combinations
+    .map(({ players, passCount }) => ({
+      ends: nodes.filter(({ player }) => players.includes(player)),
+      passCount,
+    }))
+    .filter(({ ends }) => ends.length === 2)
+    .slice(0, MAX_LINK_COUNT);
+  const maxPassCount = links[0]?.passCount ?? 1;
+  const pairs = combinations
+    .slice(0, SUMMARY_LINK_COUNT)
+    .map(({ players: [first, second], passCount }) =>
+      t('players.network.pair', { first: first.name, second: second.name, count: passCount }),
+    );
+  return (
+    <View>
+      <Pitch projection={projection} summary={t('players.network.summary', { pairs: pairs.join('. ') })}>
+        {links.map(({ ends, passCount }, index) => {
+          const strength = (passCount / maxPassCount) ** 1.5;
+          const opacity = MIN_LINK_OPACITY + (MAX_LINK_OPACITY - MIN_LINK_OPACITY) * strength;
+          return (
+            <Path
+              key={index}
+              d={buildLinePath(...ends)}
+              stroke={pitchColours.success}
+              strokeWidth={
+                (MIN_LINK_WIDTH + (MAX_LINK_WIDTH - MIN_LINK_WIDTH) * strength) * projection.markScale
+              }
+              strokeOpacity={opacity * getReveal(progress, index, links.length)}
+            />
+          );
+        })}
+      </Pitch>
+      {nodes.map((node) => (
+        <PlayerMarker
+          key={node.player.id}
+          node={node}
+          colours={colours}
+          markScale={projection.markScale}
+          reveal={1}
+          onPress={onPressPlayer}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Player } from '@/api/generated';
+import type { AveragePosition } from '@/stats';
+import { getSurname } from '@/utils/names';
+
+import { estimateLabelWidth, LABEL_HEIGHT } from '../PitchLabel';
+import type { PitchProjection, Point } from '../projection';
+import { separateRectangles } from '../rectangles';
+
+const MIN_RADIUS = 9.5;
+const MAX_RADIUS = 16.5;
+const NODE_GAP = 3;
+
+/** A player's disc, with its centre in layout pixels. */
+export interface PlayerNode extends Point {
+  player: Player;
+  radius: number;
+  /** What the size of the disc shows. */
+  value: number;
+}
+
+/** Sizes a disc by `getValue` at each position, and moves the discs until they and their names are apart. */
+export function layOutPlayerNodes(
+  positions: readonly AveragePosition[],
+  getValue: (player: Player) => number,
+  projection: PitchProjection,
+): PlayerNode[] {
+  const { project, markScale } = projection;
+  const maxValue = Math.max(...positions.map(({ player }) => getValue(player)), 1);
+  const frames = positions.map((position) => {
+    const { player } = position;
+    const value = getValue(player);
+    const radius = (MIN_RADIUS + ((MAX_RADIUS - MIN_RADIUS) * Math.max(value, 0)) / maxValue) * markScale;
+    const centre = project(position);
+    const labelWidth = estimateLabelWidth(getSurname(player.name)) * markScale;
+    const width = Math.max(2 * radius, labelWidth) + NODE_GAP * markScale;
+    const height = 2 * radius + (LABEL_HEIGHT + NODE_GAP / 2) * markScale;
+    return { x: centre.x - width / 2, y: centre.y - radius, width, height, player, radius, value };
+  });
+  return separateRectangles(frames, projection).map(({ x, y, width, player, radius, value }) => ({
+    x: x + width / 2,
+    y: y + radius,
+    player,
+    radius,
+    value,
+  }));
+}
