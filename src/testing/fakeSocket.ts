@@ -1,0 +1,20 @@
+/** A WebSocket that the test drives from the server's side. */
+export class FakeSocket {
+  onmessage: ((message: { data: string }) => void) | null = null;
+  onclose: (() => void) | null = null;
+  isOpen = true;
+  readonly url: URL;
+
+  constructor(url: string) {
+    this.url = new URL(url);
+  }
+
+  deliver(message: unknown): void {
+    this.onmessage?.({ data: typeof message === 'string' ? message : JSON.stringify(message) });
+  }
+
+  close(): void {
+    this.isOpen = false;
+    this.onclose?.();
+  }
+}
