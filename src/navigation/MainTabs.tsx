@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui';
 import { fonts } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsWide } from '@/hooks/useIsWide';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import { MatchesStack } from './MatchesStack';
 import type { MainTabParamList } from './types';
@@ -45,6 +46,7 @@ export function MainTabs(): ReactElement {
       }}
     >
       <Tabs.Screen name="Matches" component={MatchesStack} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -15,6 +15,7 @@ import { fonts, type Theme } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAlertTaps } from '@/hooks/useAlertTaps';
 import { useEntitlementChecks } from '@/hooks/useEntitlementChecks';
+import { useFeedbackOutbox } from '@/hooks/useFeedback';
 
 import { linking } from './linking';
 import { RootStack } from './RootStack';
@@ -46,6 +47,7 @@ export function Navigation(): ReactElement {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useEntitlementChecks();
+  useFeedbackOutbox();
   useAlertTaps(navigationRef, isReady);
 
   const handleReady = (): void => {

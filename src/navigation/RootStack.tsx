@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
 import { MatchScreen } from '@/screens/match/MatchScreen';
+import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
 
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';
@@ -18,6 +19,7 @@ export function RootStack(): ReactElement {
       </Stack.Group>
       {/* A swipe back starts at the screen's edge only, since a sideways drag selects a period. */}
       <Stack.Screen name="Match" component={MatchScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
     </Stack.Navigator>
   );
 }
