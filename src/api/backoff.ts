@@ -3,12 +3,12 @@ import { isAxiosError } from 'axios';
 const MAX_POLL_INTERVAL_MS = 5 * 60_000;
 
 export class InvalidResponseError extends Error {
-  constructor(body: string) {
-    super(`Response body is not JSON: length=${body.length}`);
+  constructor() {
+    super('Response body does not have the format of its route');
   }
 }
 
-/** Returns whether the server answered with 429, 5xx, or a body that is not JSON. */
+/** Returns whether the server answered with 429, 5xx, or a body of the wrong format. */
 export function isFeedError(error: unknown): boolean {
   const status = (isAxiosError(error) && error.response?.status) || 0;
   return status === 429 || status >= 500 || error instanceof InvalidResponseError;

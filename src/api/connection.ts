@@ -49,7 +49,7 @@ export function configureClient(serverUrl: string): void {
     responseType: 'json',
     // Axios returns a body that is not JSON, such as a captive portal's page, as a string.
     responseValidator: async (body) => {
-      if (typeof body === 'string') throw new InvalidResponseError(body);
+      if (typeof body === 'string') throw new InvalidResponseError();
     },
   });
 }

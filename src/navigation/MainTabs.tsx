@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui';
 import { fonts } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsWide } from '@/hooks/useIsWide';
+import { SavedScreen } from '@/screens/saved/SavedScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import { MatchesStack } from './MatchesStack';
@@ -46,6 +47,7 @@ export function MainTabs(): ReactElement {
       }}
     >
       <Tabs.Screen name="Matches" component={MatchesStack} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -82,7 +82,9 @@ export class FakeServer {
     if (this.responses.has(pathname)) return this.responses.get(pathname);
     const matches = [...this.matches.values()].map(({ match }) => match);
     const [, collection, matchId = '', resource] = pathname.split('/');
-    if (collection !== 'matches') return ['health', 'feedback'].includes(collection ?? '') ? {} : undefined;
+    if (collection === 'health') return { status: 'ok' };
+    if (collection === 'feedback') return '';
+    if (collection !== 'matches') return undefined;
     if (matchId === '') return matches.filter(({ id }) => searchParams.getAll('id').includes(id));
     if (matchId === 'live') return matches.filter(({ status }) => ['live', 'halftime'].includes(status));
     if (resource === 'events') return this.buildUpdate(matchId, Number(searchParams.get('afterSeq')));

@@ -7,13 +7,14 @@ import { useKickoffAlerts } from '@/hooks/useKickoffAlerts';
 import { useMatches } from '@/hooks/useMatches';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { usePreference } from '@/hooks/usePreference';
+import { isInPlay } from '@/utils/matchStatus';
 
 /** Watching starts before kick-off, so that a goal in the first seconds is not missed. */
 const WATCH_LEAD_MS = 5 * 60_000;
 
 function isUnderway(match: Match, now: number): boolean {
   if (match.status === 'scheduled') return Date.parse(match.kickoffUtc) - now <= WATCH_LEAD_MS;
-  return match.status === 'live' || match.status === 'halftime';
+  return isInPlay(match);
 }
 
 /** Raises the kick-off and goal alerts of followed matches, on any screen. Mount it once. */

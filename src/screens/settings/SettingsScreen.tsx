@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SubscriptionCard } from '@/components/access/SubscriptionCard';
 import { Columns, LargeTitle, Screen, ScreenScrollView, Text } from '@/components/ui';
 import { APP_VERSION } from '@/config/appInfo';
 import { spacing } from '@/config/theme';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <LargeTitle title={t('settings.title')} />
       <ScreenScrollView>
+        <SubscriptionCard />
         <Columns
           left={
             <>
