@@ -10,7 +10,7 @@ const EXPORT_DIRECTORY_URI = 'memory:///exports/';
 const MIME_TYPES = { png: 'image/png', jpg: 'image/jpeg' };
 
 /**
- * The share sheet and the photo library both download the file. Setting `photoPermission` to "denied" in
+ * The share sheet and the photo library both download the file. Setting `dev.photoPermission` to "denied" in
  * localStorage refuses the library's permission.
  */
 export function createBrowserMedia(): MediaServices {
@@ -51,8 +51,9 @@ export function createBrowserMedia(): MediaServices {
     },
     shareSheet: { shareFile: downloadFile },
     photoLibrary: {
-      requestPermission: async () => localStorage.getItem('photoPermission') !== 'denied',
+      requestPermission: async () => localStorage.getItem('dev.photoPermission') !== 'denied',
       saveFile: downloadFile,
+      openSettings: async () => localStorage.removeItem('dev.photoPermission'),
     },
   };
 }

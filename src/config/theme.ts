@@ -15,6 +15,8 @@ export const fonts = {
 /** Colours of the chalkboard, which is the same in both themes. */
 export const pitchColours = {
   grass: '#13261f',
+  /** The ground around the pitch on a share card. */
+  surround: '#0d1815',
   stripe: 'rgba(255, 255, 255, 0.025)',
   line: 'rgba(255, 255, 255, 0.3)',
   chalk: '#ffffff',

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ShareScreen } from '@/screens/share/ShareScreen';
 import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
 import { MatchScreen } from '@/screens/match/MatchScreen';
 import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
@@ -15,6 +16,7 @@ export function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Main" component={MainTabs} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Subscribe" component={SubscribeScreen} />
       </Stack.Group>
       {/* A swipe back starts at the screen's edge only, since a sideways drag selects a period. */}

@@ -46,6 +46,8 @@ export interface PhotoLibrary {
   /** Asks for permission to add to the library, and resolves to whether it is granted. */
   requestPermission(): Promise<boolean>;
   saveFile(file: ExportedFile): Promise<void>;
+  /** Opens the system page on which a refused permission can be granted. */
+  openSettings(): Promise<void>;
 }
 
 /** What turns a view into a file, and hands that file over. */

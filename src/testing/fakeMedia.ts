@@ -1,3 +1,5 @@
+import type { ExportedFile, VideoSettings } from '@/services/media';
+
 /** Media services that record their calls. `fileUris` holds the temporary files that exist. */
 export function createFakeMedia() {
   const fileUris = new Set<string>();
@@ -14,8 +16,10 @@ export function createFakeMedia() {
       releaseCapture: (uri: string) => void fileUris.delete(uri),
     },
     videoEncoder: {
-      start: jest.fn(async (outputUri: string, _settings: unknown) => void fileUris.add(outputUri)),
-      appendFrames: jest.fn(async (_imageUri: string, _frameCount: number) => {}),
+      start: jest.fn<Promise<void>, [string, VideoSettings]>(
+        async (outputUri) => void fileUris.add(outputUri),
+      ),
+      appendFrames: jest.fn<Promise<void>, [string, number]>(async () => {}),
       finish: jest.fn(async () => {}),
       cancel: jest.fn(async () => {}),
     },
@@ -26,10 +30,11 @@ export function createFakeMedia() {
         fileUris.forEach((uri) => uri.startsWith('file:///exports/') && fileUris.delete(uri));
       },
     },
-    shareSheet: { shareFile: jest.fn(async (_file: unknown) => {}) },
+    shareSheet: { shareFile: jest.fn<Promise<void>, [ExportedFile]>(async () => {}) },
     photoLibrary: {
       requestPermission: jest.fn(async () => true),
-      saveFile: jest.fn(async (_file: unknown) => {}),
+      saveFile: jest.fn<Promise<void>, [ExportedFile]>(async () => {}),
+      openSettings: jest.fn(async () => {}),
     },
   };
 }

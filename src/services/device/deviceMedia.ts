@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { getVideoEncoderModule } from '../../../modules/video-encoder';
@@ -43,6 +44,7 @@ export function createDeviceMedia(): MediaServices {
       async saveFile({ uri }) {
         await Asset.create(uri);
       },
+      openSettings: () => Linking.openSettings(),
     },
   };
 }

@@ -26,7 +26,7 @@ interface BuildUpBoardProps {
   buildUp: BuildUp;
   playersById: PlayersById;
   /** The match's colours for the dark theme. */
-  colours: MatchColours;
+  colours: Pick<MatchColours, 'getByTeamId'>;
   /** A projection of `getBuildUpView(buildUp)`. */
   projection: PitchProjection;
   /** From 0 to the number of steps, which is the default. At 1.5 the ball is halfway through the second step. */

@@ -3,6 +3,13 @@ import type { Size } from '@/hooks/useLayoutSize';
 export type MediaKind = 'image' | 'animation';
 export type Aspect = 'square' | 'wide';
 
+/** The user's choices that change the exported file. */
+export interface CardOptions {
+  kind: MediaKind;
+  aspect: Aspect;
+  hasCredit: boolean;
+}
+
 /** In pixels. */
 export const OUTPUT_SIZES: Record<Aspect, Size> = {
   square: { width: 1080, height: 1080 },
