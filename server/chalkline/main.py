@@ -11,6 +11,7 @@ from chalkline.config import Settings, load_settings
 from chalkline.database import open_database
 from chalkline.errors import ERROR_RESPONSES, add_error_handlers
 from chalkline.facts.router import router as facts_router
+from chalkline.feed.lag import router as feed_lag_router
 from chalkline.feed.on_demand import OnDemandBackfill
 from chalkline.feed.service import poll_feed
 from chalkline.feedback.models import FeedbackRow
@@ -18,6 +19,7 @@ from chalkline.feedback.router import router as feedback_router
 from chalkline.imports.models import ImportRow
 from chalkline.imports.router import router as imports_router
 from chalkline.jobs.broker import TaskName
+from chalkline.jobs.models import JobRow
 from chalkline.jobs.queue import JobQueue
 from chalkline.live.hub import LiveHub
 from chalkline.live.limits import ConnectionLimiter
@@ -30,7 +32,7 @@ from chalkline.scheduling import Scheduler
 from chalkline.support.router import router as support_router
 
 BYTES_PER_MEGABYTE = 1024 * 1024
-JOB_TABLES = {TaskName.DELIVER_FEEDBACK: FeedbackRow, TaskName.RUN_IMPORT: ImportRow}
+JOB_TABLES: dict[TaskName, type[JobRow]] = {TaskName.DELIVER_FEEDBACK: FeedbackRow, TaskName.RUN_IMPORT: ImportRow}
 
 
 @asynccontextmanager
@@ -92,6 +94,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.include_router(feedback_router)
     app.include_router(accounts_router)
     app.include_router(imports_router)
+    app.include_router(feed_lag_router)
     app.include_router(support_router)
     return app
 

@@ -1,0 +1,1 @@
+"""Provider formats. This package imports kloppy, so only the Celery worker imports it."""

@@ -1,0 +1,50 @@
+"""Opta F24 (events) and F7 (lineups), as XML."""
+
+from datetime import datetime
+from io import BytesIO
+from xml.etree.ElementTree import Element, tostring
+
+from kloppy import opta
+
+from chalkline.imports.documents import parse_xml
+from chalkline.imports.errors import InvalidImportError
+from chalkline.imports.providers.source import MatchHeader, ProviderMatch, require_same_match
+
+
+def load_opta_match(events_content: bytes, lineups_content: bytes) -> ProviderMatch:
+    f24 = parse_xml(events_content, "eventsFile")
+    f7 = parse_xml(lineups_content, "lineupsFile")
+    game = f24.find("Game")
+    if game is None:
+        raise InvalidImportError("eventsFile is not an Opta F24 file: it has no Game element")
+    document = f7.find("SoccerDocument")
+    if document is None:
+        raise InvalidImportError("lineupsFile is not an Opta F7 file: it has no SoccerDocument element")
+
+    header = _read_header(document)
+    require_same_match(game.attrib["id"], header.match_id)
+    dataset = opta.load(f7_data=BytesIO(tostring(f7)), f24_data=BytesIO(tostring(f24)), coordinates="opta")
+    return ProviderMatch(header, dataset)
+
+
+def _read_header(document: Element) -> MatchHeader:
+    kickoff = document.findtext("MatchData/MatchInfo/Date")
+    season_name = document.findtext("Competition/Stat[@Type='season_name']", "")
+    return MatchHeader(
+        match_id=document.attrib["uID"].removeprefix("f"),
+        kickoff_utc=datetime.fromisoformat(kickoff) if kickoff else None,
+        competition_name=document.findtext("Competition/Name"),
+        competition_country=document.findtext("Competition/Country"),
+        season_label=season_name.removeprefix("Season ") or None,
+        venue=document.findtext("Venue/Name"),
+        team_colours={
+            team.attrib["uID"].removeprefix("t"): kit.attrib["colour1"]
+            for team in document.findall("Team")
+            for kit in team.findall("Kit[@type='home'][@colour1]")
+        },
+        player_names={
+            player.attrib["uID"].removeprefix("p"): known_name
+            for player in document.findall("Team/Player")
+            if (known_name := player.findtext("PersonName/Known"))
+        },
+    )
