@@ -1,12 +1,12 @@
 /** `npm run dev`: migrates, then runs the stand-ins, the server and the app until Ctrl-C. */
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { concurrently } from 'concurrently';
 import { z } from 'zod';
 
+import { TEST_OPERATOR } from '../operator';
 import { getPorts } from '../ports';
-import { DATA_DIRECTORY } from './paths';
+import { getDataDirectory } from './paths';
 import { prepareData } from './prepareData';
 import { findMissingPrerequisite } from './prerequisites';
 import { getStackProcesses, PREVIEW_KINDS, type StackOptions } from './processes';
@@ -25,7 +25,7 @@ function readOptions(): StackOptions {
   const basePort = z.coerce.number().int().default(DEFAULT_BASE_PORT).parse(process.env.BASE_PORT);
   return {
     ports: getPorts(basePort),
-    dataDirectory: path.join(DATA_DIRECTORY, String(basePort)),
+    dataDirectory: getDataDirectory(basePort),
     isLocalhostOnly: values.localhost,
     preview: z.enum(PREVIEW_KINDS).parse(values.preview),
   };
@@ -37,6 +37,7 @@ function printAddresses({ ports, isLocalhostOnly }: StackOptions): void {
     `  Browser preview  http://localhost:${ports.app}`,
     ...(isLocalhostOnly ? [] : ['  Phone            open the development build on the same network']),
     `  API docs         http://localhost:${ports.server}/docs`,
+    `  Operator login   ${TEST_OPERATOR.email} / ${TEST_OPERATOR.password}`,
   ];
   console.log(`\n${lines.join('\n')}\n`);
 }

@@ -7,7 +7,7 @@ import { getSetupProcesses, type StackOptions } from './processes';
 export function prepareData(options: StackOptions): void {
   rmSync(options.dataDirectory, { recursive: true, force: true });
   mkdirSync(options.dataDirectory, { recursive: true });
-  for (const { command, cwd, env } of getSetupProcesses(options)) {
-    execSync(command, { cwd, env: { ...process.env, ...env }, stdio: 'inherit' });
+  for (const { command, cwd, env, input } of getSetupProcesses(options)) {
+    execSync(command, { cwd, env: { ...process.env, ...env }, input, stdio: ['pipe', 'inherit', 'inherit'] });
   }
 }

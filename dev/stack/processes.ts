@@ -1,7 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 
+import { TEST_OPERATOR } from '../operator';
 import type { Ports } from '../ports';
-import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
+import { getMailboxPath, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
 export const PREVIEW_KINDS = ['metro', 'exported', 'minified'] as const;
 
@@ -20,9 +22,12 @@ export interface StackProcess {
   env: Record<string, string>;
   /** Hands the terminal to the process. */
   raw?: boolean;
+  /** The standard input of a set-up command. */
+  input?: string;
 }
 
 const FEED_API_KEY = 'development-feed-key';
+const SECRET_KEY = randomBytes(32).toString('hex');
 const SOCKET_FLAGS = '--ws-per-message-deflate false --ws-max-size 1024';
 
 function getServerEnvironment({ ports, dataDirectory }: StackOptions): Record<string, string> {
@@ -33,6 +38,15 @@ function getServerEnvironment({ ports, dataDirectory }: StackOptions): Record<st
     // Tests create matches in the feed and wait for the server to list them.
     FEED_FIXTURES_INTERVAL_SECONDS: '1',
     FEED_POSSESSION_INTERVAL_SECONDS: '2',
+    SMTP_HOST: '127.0.0.1',
+    SMTP_PORT: String(ports.smtp),
+    SMTP_SECURITY: 'none',
+    MAIL_FROM: 'chalkline@example.com',
+    FEEDBACK_RECIPIENT: 'feedback@example.com',
+    SECRET_KEY,
+    // Every test comes from one address.
+    FEEDBACK_RATE_LIMIT: '100/minute',
+    LOGIN_RATE_LIMIT: '100/minute',
   };
 }
 
@@ -47,7 +61,11 @@ function createPythonProcess(name: string, command: string, options: StackOption
 
 /** The commands that run to completion, in order, before the stack starts. */
 export function getSetupProcesses(options: StackOptions): StackProcess[] {
-  return [createPythonProcess('migrate', 'alembic upgrade head', options)];
+  const createOperator = `python -m chalkline.accounts create ${TEST_OPERATOR.email}`;
+  return [
+    createPythonProcess('migrate', 'alembic upgrade head', options),
+    { ...createPythonProcess('operator', createOperator, options), input: TEST_OPERATOR.password },
+  ];
 }
 
 export function getFeedProcess({ ports }: StackOptions): StackProcess {
@@ -65,6 +83,16 @@ export function getServerProcess(options: StackOptions): StackProcess {
   return createPythonProcess('server', `uvicorn chalkline.main:app ${flags}`, options);
 }
 
+function getWorkerProcess(options: StackOptions): StackProcess {
+  const command = 'celery --quiet --app chalkline.worker worker --pool solo';
+  return createPythonProcess('worker', command, options);
+}
+
+function getMailProcess(options: StackOptions): StackProcess {
+  const flags = `--port ${options.ports.smtp} --output "${getMailboxPath(options.dataDirectory)}"`;
+  return createPythonProcess('mail', `python ../dev/mail/smtp_sink.py ${flags}`, options);
+}
+
 function getAppProcess({ ports, preview, isLocalhostOnly }: StackOptions): StackProcess {
   const command =
     preview === 'metro'
@@ -75,5 +103,11 @@ function getAppProcess({ ports, preview, isLocalhostOnly }: StackOptions): Stack
 
 /** The commands that run side by side until one of them exits. */
 export function getStackProcesses(options: StackOptions): StackProcess[] {
-  return [getFeedProcess(options), getServerProcess(options), getAppProcess(options)];
+  return [
+    getFeedProcess(options),
+    getServerProcess(options),
+    getWorkerProcess(options),
+    getMailProcess(options),
+    getAppProcess(options),
+  ];
 }

@@ -3,8 +3,10 @@ import { test as base, expect } from '@playwright/test';
 import type { Preferences } from '@/storage/preferences';
 
 import { STORE_ACCOUNT_KEY, type StoreAccount } from '../../dev/billing/storeAccount';
+import { getDataDirectory, getMailboxPath } from '../../dev/stack/paths';
 import { FeedFixture } from './FeedFixture';
-import { getStackUrls, type StackUrls } from './stack';
+import { Mailbox } from './Mailbox';
+import { BASE_PORT, getStackUrls, type StackUrls } from './stack';
 import { Touchscreen } from './Touchscreen';
 
 /** What Chromium itself logs for a failed request or socket. */
@@ -22,6 +24,7 @@ export interface Options {
 interface Fixtures {
   stackUrls: StackUrls;
   feed: FeedFixture;
+  mailbox: Mailbox;
   touchscreen: Touchscreen;
   /** Any console error, console warning or uncaught error fails the test, unless it matches an allowed pattern. */
   allowConsoleMessage: (pattern: RegExp) => void;
@@ -46,6 +49,8 @@ export const test = base.extend<Options & Fixtures>({
     await provide(feed);
     await feed.dispose();
   },
+
+  mailbox: new Mailbox(getMailboxPath(getDataDirectory(BASE_PORT))),
 
   touchscreen: async ({ page, context }, provide) => {
     await provide(new Touchscreen(page, await context.newCDPSession(page)));
