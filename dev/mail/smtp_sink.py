@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import json
+from contextlib import suppress
 from email import message_from_bytes, policy
 from pathlib import Path
 
@@ -42,4 +43,5 @@ if __name__ == "__main__":
     parser.add_argument("--port", type=int, required=True)
     parser.add_argument("--output", type=Path, required=True, help="the JSON Lines file")
     arguments = parser.parse_args()
-    asyncio.run(run_sink(arguments.port, arguments.output))
+    with suppress(KeyboardInterrupt):
+        asyncio.run(run_sink(arguments.port, arguments.output))
