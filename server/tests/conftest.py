@@ -16,6 +16,8 @@ from sqlalchemy import make_url
 from chalkline.config import Settings
 from chalkline.main import create_app
 
+pytest_plugins = ["tests.harness.fixtures"]
+
 SERVER_DIRECTORY = Path(__file__).parent.parent
 TEST_DATABASE_URL = os.environ.get("TEST_DATABASE_URL")
 

@@ -4,13 +4,14 @@ from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import takewhile
 
-from chalkline.facts.schemas import FactCategory, FormResult, MatchResult
+from chalkline.facts.results import TeamScore
+from chalkline.facts.schemas import FactCategory, MatchResult
 
 RECENT_GAME_COUNT = 10
 MIN_GAME_COUNT = 3
 HIGH_SCORING_GOAL_COUNT = 3
 
-ResultPredicate = Callable[[FormResult], bool]
+ResultPredicate = Callable[[TeamScore], bool]
 
 
 @dataclass(frozen=True)
@@ -69,7 +70,7 @@ SHARED_MEETING_RULES = (
 )
 
 
-def apply_rule(rule: RunRule | FrequencyRule, results: Sequence[FormResult], noun: str) -> str | None:
+def apply_rule(rule: RunRule | FrequencyRule, results: Sequence[TeamScore], noun: str) -> str | None:
     if isinstance(rule, RunRule):
         run_length = len(list(takewhile(rule.predicate, results)))
         return rule.template.format(games=f"{run_length} {noun}") if run_length >= rule.min_length else None
@@ -83,7 +84,7 @@ def apply_rule(rule: RunRule | FrequencyRule, results: Sequence[FormResult], nou
 
 
 def find_fact(
-    category: FactCategory, rules: Sequence[RunRule | FrequencyRule], results: Sequence[FormResult], noun: str
+    category: FactCategory, rules: Sequence[RunRule | FrequencyRule], results: Sequence[TeamScore], noun: str
 ) -> Iterator[Fact]:
     """Yield the fact of the first notable rule, if there is one."""
     for rule in rules:
@@ -92,9 +93,9 @@ def find_fact(
             return
 
 
-def find_team_facts(results: Sequence[FormResult], is_home: bool) -> Iterator[Fact]:
+def find_team_facts(results: Sequence[TeamScore], is_home: bool) -> Iterator[Fact]:
     """Goals and defence count the games on the side where the team plays next, once there are enough of them."""
-    side_results: Sequence[FormResult] = [result for result in results if result.is_home == is_home]
+    side_results: Sequence[TeamScore] = [result for result in results if result.is_home == is_home]
     noun = "home games" if is_home else "away games"
     if len(side_results) < MIN_GAME_COUNT:
         side_results, noun = results, "games"
@@ -103,9 +104,9 @@ def find_team_facts(results: Sequence[FormResult], is_home: bool) -> Iterator[Fa
     yield from find_fact(FactCategory.DEFENCE, DEFENCE_RULES, side_results, noun)
 
 
-def find_team_meeting_facts(meetings: Sequence[FormResult]) -> Iterator[Fact]:
+def find_team_meeting_facts(meetings: Sequence[TeamScore]) -> Iterator[Fact]:
     return find_fact(FactCategory.HEAD_TO_HEAD, TEAM_MEETING_RULES, meetings, "meetings")
 
 
-def find_shared_meeting_facts(meetings: Sequence[FormResult]) -> Iterator[Fact]:
+def find_shared_meeting_facts(meetings: Sequence[TeamScore]) -> Iterator[Fact]:
     return find_fact(FactCategory.HEAD_TO_HEAD, SHARED_MEETING_RULES, meetings, "meetings")

@@ -1,19 +1,19 @@
 """Form, head to head and facts, from the results stored before a kick-off."""
 
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from chalkline.facts.rules import Fact, find_shared_meeting_facts, find_team_facts, find_team_meeting_facts
+from chalkline.facts.results import StoredResult, TeamScore, load_results
+from chalkline.facts.rules import find_shared_meeting_facts, find_team_facts, find_team_meeting_facts
 from chalkline.facts.schemas import FormResult, HeadToHead, MatchResult, PreMatch, PreMatchFact
-from chalkline.matches.enums import MatchStatus
 from chalkline.matches.models import MatchRow
 from chalkline.matches.queries import require_snapshot
 from chalkline.matches.schemas import Match
-from chalkline.matches.snapshots import load_matches
+from chalkline.matches.snapshots import load_matches, load_teams
 
 FORM_LENGTH = 5
 LISTED_MEETING_COUNT = 5
@@ -21,72 +21,83 @@ LISTED_MEETING_COUNT = 5
 TEAM_HISTORY_LENGTH = 24
 
 
-def build_form_result(match: Match, team_id: str) -> FormResult:
-    """A match decided by a shoot-out counts as a draw, as in official records."""
-    is_home = match.home_team_id == team_id
-    goals_for, goals_against = (match.home_score, match.away_score) if is_home else (match.away_score, match.home_score)
-    if goals_for == goals_against:
-        result = MatchResult.DRAW
-    else:
-        result = MatchResult.WIN if goals_for > goals_against else MatchResult.LOSS
-    return FormResult(
-        match_id=match.id,
-        kickoff_utc=match.kickoff_utc,
-        opponent=match.away_team if is_home else match.home_team,
-        is_home=is_home,
-        goals_for=goals_for,
-        goals_against=goals_against,
-        result=result,
+def involves_team(team_id: str) -> ColumnElement[bool]:
+    return or_(MatchRow.home_team_id == team_id, MatchRow.away_team_id == team_id)
+
+
+def is_fixture(home_team_id: str, away_team_id: str) -> ColumnElement[bool]:
+    return and_(MatchRow.home_team_id == home_team_id, MatchRow.away_team_id == away_team_id)
+
+
+def list_team_scores(results: Sequence[StoredResult], team_id: str) -> list[TeamScore]:
+    return [result.get_team_score(team_id) for result in results]
+
+
+async def load_form(session: AsyncSession, results: Sequence[StoredResult], team_id: str) -> list[FormResult]:
+    recent_results = results[:FORM_LENGTH]
+    opponents = await load_teams(session, {result.get_opponent_id(team_id) for result in recent_results})
+    form = []
+    for result in reversed(recent_results):
+        score = result.get_team_score(team_id)
+        form.append(
+            FormResult(
+                match_id=result.id,
+                kickoff_utc=result.kickoff_utc,
+                opponent=opponents[result.get_opponent_id(team_id)],
+                result=score.result,
+                **score._asdict(),
+            )
+        )
+    return form
+
+
+async def load_head_to_head(
+    session: AsyncSession, meetings: Sequence[StoredResult], home_team_id: str, delay_seconds: int
+) -> HeadToHead:
+    result_counts = Counter(score.result for score in list_team_scores(meetings, home_team_id))
+    listed_ids = [meeting.id for meeting in meetings[:LISTED_MEETING_COUNT]]
+    statement = select(MatchRow).where(col(MatchRow.id).in_(listed_ids)).order_by(col(MatchRow.kickoff_utc).desc())
+    return HeadToHead(
+        home_win_count=result_counts[MatchResult.WIN],
+        draw_count=result_counts[MatchResult.DRAW],
+        away_win_count=result_counts[MatchResult.LOSS],
+        meetings=await load_matches(session, statement, delay_seconds),
     )
 
 
-def involves_team(team_id: str) -> ColumnElement[bool]:
-    return or_(MatchRow.home_team_id == team_id, MatchRow.away_team_id == team_id)
+def list_facts(
+    match: Match,
+    home_results: Sequence[StoredResult],
+    away_results: Sequence[StoredResult],
+    meetings: Sequence[StoredResult],
+) -> list[PreMatchFact]:
+    home_id, away_id = match.home_team_id, match.away_team_id
+    fact_groups = (
+        (home_id, find_team_facts(list_team_scores(home_results, home_id), is_home=True)),
+        (away_id, find_team_facts(list_team_scores(away_results, away_id), is_home=False)),
+        (home_id, find_team_meeting_facts(list_team_scores(meetings, home_id))),
+        (away_id, find_team_meeting_facts(list_team_scores(meetings, away_id))),
+        (None, find_shared_meeting_facts(list_team_scores(meetings, home_id))),
+    )
+    return [
+        PreMatchFact(match_id=match.id, team_id=team_id, category=fact.category, text=fact.text)
+        for team_id, facts in fact_groups
+        for fact in facts
+    ]
 
 
 async def load_pre_match(session: AsyncSession, match_id: str, delay_seconds: int) -> PreMatch:
     match = (await require_snapshot(session, match_id, delay_seconds)).match
     home_id, away_id = match.home_team_id, match.away_team_id
+    is_earlier = col(MatchRow.kickoff_utc) < match.kickoff_utc
+    is_meeting = is_fixture(home_id, away_id) | is_fixture(away_id, home_id)
 
-    async def load_earlier_results(condition: ColumnElement[bool], limit: int | None) -> list[Match]:
-        statement = (
-            select(MatchRow)
-            .where(condition, MatchRow.kickoff_utc < match.kickoff_utc, MatchRow.status == MatchStatus.FINISHED)
-            .order_by(col(MatchRow.kickoff_utc).desc())
-            .limit(limit)
-        )
-        matches = await load_matches(session, statement, delay_seconds)
-        return [earlier_match for earlier_match in matches if earlier_match.status == MatchStatus.FINISHED]
-
-    async def load_team_results(team_id: str) -> list[FormResult]:
-        matches = await load_earlier_results(involves_team(team_id), TEAM_HISTORY_LENGTH)
-        return [build_form_result(earlier_match, team_id) for earlier_match in matches]
-
-    def attribute_facts(team_id: str | None, facts: Iterable[Fact]) -> list[PreMatchFact]:
-        return [
-            PreMatchFact(match_id=match_id, team_id=team_id, category=fact.category, text=fact.text) for fact in facts
-        ]
-
-    home_results = await load_team_results(home_id)
-    away_results = await load_team_results(away_id)
-    meetings = await load_earlier_results(and_(involves_team(home_id), involves_team(away_id)), None)
-    home_meetings = [build_form_result(meeting, home_id) for meeting in meetings]
-    away_meetings = [build_form_result(meeting, away_id) for meeting in meetings]
-    result_counts = Counter(meeting.result for meeting in home_meetings)
+    home_results = await load_results(session, is_earlier & involves_team(home_id), TEAM_HISTORY_LENGTH, delay_seconds)
+    away_results = await load_results(session, is_earlier & involves_team(away_id), TEAM_HISTORY_LENGTH, delay_seconds)
+    meetings = await load_results(session, is_earlier & is_meeting, None, delay_seconds)
     return PreMatch(
-        home_form=home_results[:FORM_LENGTH][::-1],
-        away_form=away_results[:FORM_LENGTH][::-1],
-        head_to_head=HeadToHead(
-            home_win_count=result_counts[MatchResult.WIN],
-            draw_count=result_counts[MatchResult.DRAW],
-            away_win_count=result_counts[MatchResult.LOSS],
-            meetings=meetings[:LISTED_MEETING_COUNT],
-        ),
-        facts=[
-            *attribute_facts(home_id, find_team_facts(home_results, is_home=True)),
-            *attribute_facts(away_id, find_team_facts(away_results, is_home=False)),
-            *attribute_facts(home_id, find_team_meeting_facts(home_meetings)),
-            *attribute_facts(away_id, find_team_meeting_facts(away_meetings)),
-            *attribute_facts(None, find_shared_meeting_facts(home_meetings)),
-        ],
+        home_form=await load_form(session, home_results, home_id),
+        away_form=await load_form(session, away_results, away_id),
+        head_to_head=await load_head_to_head(session, meetings, home_id, delay_seconds),
+        facts=list_facts(match, home_results, away_results, meetings),
     )

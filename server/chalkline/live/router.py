@@ -32,6 +32,10 @@ async def serve_viewer(websocket: WebSocket, messages: AsyncIterator[str], timeo
         await asyncio.wait((sender, receiver), return_when=asyncio.FIRST_COMPLETED)
         sender.cancel()
         receiver.cancel()
+    if not receiver.cancelled() and receiver.result()["type"] == "websocket.receive":
+        with suppress(TimeoutError, WebSocketDisconnect):
+            async with asyncio.timeout(timeout_seconds):
+                await websocket.close(status.WS_1003_UNSUPPORTED_DATA, "This socket accepts no messages.")
 
 
 @router.websocket("/matches/{matchId}/live")

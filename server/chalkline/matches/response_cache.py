@@ -3,6 +3,7 @@
 import asyncio
 import gzip
 import hashlib
+import re
 import time
 from collections.abc import Awaitable, Callable, Hashable
 from dataclasses import dataclass
@@ -22,6 +23,8 @@ LIFETIME_SECONDS = 5.0
 DELAYED_LIFETIME_SECONDS = 0.5
 CACHE_CONTROL = "public, max-age=0, s-maxage=1"
 GZIP_LEVEL = 6
+# gzip, unless it is listed with a quality of zero.
+ACCEPTS_GZIP = re.compile(r"gzip(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))")
 ENTRY_OVERHEAD_BYTES = 1024
 
 # Returns JSON as bytes, or a value to serialise.
@@ -43,7 +46,7 @@ class CachedResponse:
         headers = {"etag": self.etag, "cache-control": CACHE_CONTROL, "vary": "Accept-Encoding"}
         if self.etag in request.headers.get("if-none-match", ""):
             return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-        if "gzip" in request.headers.get("accept-encoding", ""):
+        if ACCEPTS_GZIP.search(request.headers.get("accept-encoding", "")):
             headers["content-encoding"] = "gzip"
             return Response(self.gzip_body, headers=headers, media_type="application/json")
         return Response(self.body, headers=headers, media_type="application/json")

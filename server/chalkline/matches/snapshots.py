@@ -1,6 +1,6 @@
 """Reads matches as they were `delay_seconds` ago. Every response that holds a match is built from a snapshot."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -85,6 +85,11 @@ async def load_past_states(
     return {state.match_id: state for state in await session.exec(statement)}
 
 
+async def load_teams(session: AsyncSession, team_ids: Collection[str]) -> dict[str, Team]:
+    rows = await session.exec(select(TeamRow).where(col(TeamRow.id).in_(team_ids)))
+    return {row.id: Team.model_validate(row) for row in rows}
+
+
 async def load_snapshots(
     session: AsyncSession, statement: SelectOfScalar[MatchRow], delay_seconds: int
 ) -> list[MatchSnapshot]:
@@ -95,8 +100,7 @@ async def load_snapshots(
     # Past states are read after the rows. In the other order, a change between the two reads would not be held back.
     past_states = await load_past_states(session, [row.id for row in rows], get_current_time() - delay) if delay else {}
     team_ids = {team_id for row in rows for team_id in (row.home_team_id, row.away_team_id)}
-    team_rows = await session.exec(select(TeamRow).where(col(TeamRow.id).in_(team_ids)))
-    teams = {team.id: Team.model_validate(team) for team in team_rows}
+    teams = await load_teams(session, team_ids)
     competition_ids = {row.competition_id for row in rows}
     competition_rows = await session.exec(select(CompetitionRow).where(col(CompetitionRow.id).in_(competition_ids)))
     competitions = {competition.id: competition for competition in competition_rows}
