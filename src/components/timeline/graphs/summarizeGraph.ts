@@ -1,0 +1,37 @@
+import type { MatchData } from '@/hooks/useMatch';
+import { i18n } from '@/i18n';
+import { getExpectedGoalsRace, getHomePossession, getMomentum, isInRange, type MinuteRange } from '@/stats';
+import { formatRange } from '@/utils/formatRange';
+
+import { getTotal } from './ExpectedGoalsGraph';
+import type { GraphKind } from './types';
+
+function getSideValues({ analysis, possession }: MatchData, graph: GraphKind, range: MinuteRange) {
+  if (graph === 'possession') {
+    const homeShare = getHomePossession(possession, range);
+    if (homeShare === null) return null;
+    const home = Math.round(homeShare * 100);
+    return { home, away: 100 - home };
+  }
+  if (graph === 'momentum') {
+    const points = getMomentum(analysis).filter(({ minute }) => isInRange(minute, range));
+    return {
+      home: points.filter(({ value }) => value > 0).length,
+      away: points.filter(({ value }) => value < 0).length,
+    };
+  }
+  const race = getExpectedGoalsRace(analysis, range);
+  return { home: getTotal(race.home).toFixed(2), away: getTotal(race.away).toFixed(2) };
+}
+
+/** Says in words what a graph shows in `range`, for screen readers. */
+export function summarizeGraph(data: MatchData, graph: GraphKind, range: MinuteRange): string {
+  const values = getSideValues(data, graph, range);
+  if (!values) return i18n.t('timeline.graph.noPossession');
+  return i18n.t(`timeline.graph.${graph}.summary`, {
+    ...values,
+    range: formatRange(range, data.analysis.lastMinute),
+    homeTeam: data.match.homeTeam.shortName,
+    awayTeam: data.match.awayTeam.shortName,
+  });
+}
