@@ -32,10 +32,11 @@ async def send_mail(settings: Settings, recipient: str | None, subject: str, bod
     )
     # An attempt has to end within its lease, or a second task would send the same mail.
     timeout_seconds = settings.job_lease_seconds / 2
+    timeout = asyncio.timeout(timeout_seconds)
     try:
-        async with asyncio.timeout(timeout_seconds):
+        async with timeout:
             await FastMail(config).send_message(message)
-    except TimeoutError as error:
-        raise MailError(f"The SMTP server did not answer within {timeout_seconds:g} seconds") from error
-    except (ConnectionErrors, SMTPException) as error:
-        raise MailError(str(error)) from error
+    except (ConnectionErrors, SMTPException, TimeoutError) as error:
+        # fastapi-mail can replace a cancellation with the error of its QUIT command.
+        timeout_message = f"The SMTP server did not answer within {timeout_seconds:g} seconds"
+        raise MailError(timeout_message if timeout.expired() else str(error)) from error

@@ -16,10 +16,11 @@ from sqlalchemy import make_url
 from chalkline.config import Settings
 from chalkline.main import create_app
 
-pytest_plugins = ["tests.harness.fixtures"]
+pytest_plugins = ["tests.harness.fixtures", "tests.harness.jobs"]
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 TEST_DATABASE_URL = os.environ.get("TEST_DATABASE_URL")
+TEST_BROKER_URL = os.environ.get("TEST_BROKER_URL")
 
 
 def create_alembic_config(database_url):
@@ -65,8 +66,11 @@ def database_url(template_database_url, tmp_path):
 
 
 @pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url, feed_url=None)
+def settings(database_url, tmp_path):
+    broker_url = TEST_BROKER_URL or f"sqla+sqlite:///{tmp_path / 'broker.db'}"
+    return Settings(
+        database_url=database_url, feed_url=None, smtp_host=None, broker_url=broker_url, broker_namespace=uuid4().hex
+    )
 
 
 @pytest.fixture

@@ -5,6 +5,8 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Depends, Path, Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
+from pydantic.json_schema import GenerateJsonSchema, JsonSchemaValue
+from pydantic_core.core_schema import NullableSchema
 from sqlmodel import col, select
 from starlette.datastructures import FormData
 
@@ -19,11 +21,18 @@ from chalkline.pagination import DEFAULT_LIMIT, Limit, Offset
 
 MAX_UPLOAD_BYTES = 20_000_000
 
+
+class FormSchemaGenerator(GenerateJsonSchema):
+    """A form cannot send null, and the interactive docs show a file input only for a field with a single type."""
+
+    def nullable_schema(self, schema: NullableSchema) -> JsonSchemaValue:
+        return self.generate_inner(schema["schema"])
+
+
 # FastAPI reads a declared form before it runs the dependencies. This one is only documented, and
 # the route reads it, so that an anonymous upload is refused unread.
-FORM_DOCUMENTATION = {
-    "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": ImportForm.model_json_schema()}}}
-}
+FORM_SCHEMA = ImportForm.model_json_schema(schema_generator=FormSchemaGenerator)
+FORM_DOCUMENTATION = {"requestBody": {"required": True, "content": {"multipart/form-data": {"schema": FORM_SCHEMA}}}}
 
 router = APIRouter(tags=["imports"], dependencies=[Depends(require_operator)])
 

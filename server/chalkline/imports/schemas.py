@@ -4,7 +4,6 @@ from uuid import UUID
 
 from fastapi import UploadFile
 from pydantic import ConfigDict, Field, StringConstraints, model_validator
-from pydantic.json_schema import SkipJsonSchema
 
 from chalkline.jobs.models import JobState
 from chalkline.matches.records import Instant, Text
@@ -12,26 +11,26 @@ from chalkline.schemas import ApiModel
 
 ImportFormat = Literal["chalkline", "opta", "statsperform", "statsbomb"]
 Colour = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$")]
-# The interactive docs show the right input only for a field with a single type.
-Omitted = SkipJsonSchema[None]
 
 
 class MatchOverrides(ApiModel):
     """Values that a provider's files lack. Each takes precedence over the files' own."""
 
-    competition_name: Text | Omitted = None
-    competition_country: Text | Omitted = None
-    season_label: Text | Omitted = None
-    kickoff_utc: Instant | Omitted = None
-    venue: Text | Omitted = None
-    home_colour: Colour | Omitted = None
-    away_colour: Colour | Omitted = None
+    model_config = ConfigDict(str_strip_whitespace=True)
+
+    competition_name: Text | None = None
+    competition_country: Text | None = None
+    season_label: Text | None = None
+    kickoff_utc: Instant | None = None
+    venue: Text | None = None
+    home_colour: Colour | None = None
+    away_colour: Colour | None = None
 
 
 class UploadFields(ApiModel):
     format: ImportFormat
     events_file: UploadFile = Field(description="The match file, Opta F24, Stats Perform MA3 or StatsBomb events.")
-    lineups_file: UploadFile | Omitted = Field(None, description="Opta F7, Stats Perform MA1 or StatsBomb lineups.")
+    lineups_file: UploadFile | None = Field(None, description="Opta F7, Stats Perform MA1 or StatsBomb lineups.")
 
 
 class ImportForm(MatchOverrides, UploadFields):

@@ -9,8 +9,8 @@ from websockets.asyncio.client import connect
 TIMEOUT_SECONDS = 30
 
 
-async def wait_until(condition):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
+async def wait_until(condition, timeout_seconds=TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         while True:
             result = condition()
             if await result if inspect.isawaitable(result) else result:

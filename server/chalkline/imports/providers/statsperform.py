@@ -23,6 +23,9 @@ def load_statsperform_match(events_content: bytes, lineups_content: bytes) -> Pr
     if not _has_live_data(ma1, xml_tag="lineUp", json_key="lineUp"):
         raise InvalidImportError("lineupsFile is not a Stats Perform MA1 file: it has no lineUp")
 
+    if _has_period_in_play(ma1):
+        raise InvalidImportError("lineupsFile has a period without an end. Upload it again when the period is over.")
+
     header = _read_header(ma1)
     require_same_match(_read_header(ma3).match_id, header.match_id)
     dataset = statsperform.load_event(
@@ -51,6 +54,14 @@ def _has_live_data(document: Document, xml_tag: str, json_key: str) -> bool:
     if isinstance(document, Element):
         return document.find(f"liveData/{xml_tag}") is not None
     return json_key in document.get("liveData", {})
+
+
+def _has_period_in_play(ma1: Document) -> bool:
+    """kloppy cannot read such a period, unless a JSON file says that it was suspended."""
+    if isinstance(ma1, Element):
+        return any("end" not in period.attrib for period in ma1.findall("liveData/matchDetails/periods/period"))
+    periods = ma1["liveData"]["matchDetails"]["period"]
+    return any("end" not in period and "suspension" not in period for period in periods)
 
 
 def _read_header(document: Document) -> MatchHeader:
