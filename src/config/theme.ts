@@ -19,6 +19,7 @@ export const pitchColours = {
   surround: '#0d1815',
   stripe: 'rgba(255, 255, 255, 0.025)',
   line: 'rgba(255, 255, 255, 0.3)',
+  grid: 'rgba(255, 255, 255, 0.08)',
   chalk: '#ffffff',
   label: '#c5d0cb',
   success: '#2ee876',

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ShareScreen } from '@/screens/share/ShareScreen';
+import { PitchZoomScreen } from '@/screens/chalkboard/zoom/PitchZoomScreen';
 import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
 import { MatchScreen } from '@/screens/match/MatchScreen';
 import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
@@ -18,6 +19,7 @@ export function RootStack(): ReactElement {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Subscribe" component={SubscribeScreen} />
+        <Stack.Screen name="PitchZoom" component={PitchZoomScreen} options={{ gestureEnabled: false }} />
       </Stack.Group>
       {/* A swipe back starts at the screen's edge only, since a sideways drag selects a period. */}
       <Stack.Screen name="Match" component={MatchScreen} options={{ fullScreenGestureEnabled: false }} />

@@ -1,16 +1,21 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { parseEventFilter } from './eventFilterParam';
 import type { HubTabParamList, RootStackParamList } from './types';
 
 const matchPaths = {
   path: 'matches/:matchId',
   screens: {
     Timeline: '',
-    Chalkboard: 'chalkboard',
+    Chalkboard: {
+      path: 'chalkboard',
+      parse: { filter: parseEventFilter },
+      stringify: { filter: JSON.stringify },
+    },
     Compare: 'compare',
     Players: 'players',
     BuildUps: 'build-ups',
-  } satisfies Record<keyof HubTabParamList, string>,
+  } satisfies Record<keyof HubTabParamList, unknown>,
 };
 
 export const linking: LinkingOptions<RootStackParamList> = {

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '@/services/access';
+import type { EventFilter, MinuteRange } from '@/stats';
 
 import type { ShareSubject } from './shareSubject';
 
@@ -20,7 +21,7 @@ export type MainTabParamList = {
 export type HubTabParamList = {
   Timeline: undefined;
 
-  Chalkboard: undefined;
+  Chalkboard: { filter?: EventFilter } | undefined;
 
   Compare: undefined;
 
@@ -37,6 +38,8 @@ export type RootStackParamList = {
   Match: { matchId: string } & Partial<NavigatorScreenParams<HubTabParamList>>;
 
   PlayerDetail: { matchId: string; playerId: string };
+
+  PitchZoom: { matchId: string; filter: EventFilter; range: MinuteRange; selectedEventId?: string };
 
   SecondScreen: { matchId: string };
 

@@ -49,6 +49,8 @@ interface EventMarksProps {
   projection: PitchProjection;
   /** Draws only the first events, in the positions and style that they have among all of `events`. */
   visibleCount?: number;
+  /** How far the drawing is magnified. Magnified arrows are further apart, so they are drawn stronger. */
+  zoom?: number;
 }
 
 /** Draws `events` inside a `Pitch`, with a number of SVG nodes that does not depend on their count. */
@@ -56,10 +58,11 @@ export const EventMarks = memo(function EventMarks({
   events,
   projection,
   visibleCount = events.length,
+  zoom = 1,
 }: EventMarksProps): ReactElement {
   const { markScale } = projection;
   const marks = layOutMarks(events, projection);
-  const density = getDensity(marks.filter(({ end }) => end !== null).length);
+  const density = getDensity(marks.filter(({ end }) => end !== null).length / zoom ** 2);
   const layers = buildMarkLayers(marks.slice(0, visibleCount), density, markScale);
   const lineWidth = density.lineWidth * markScale;
   const solidEdge = { stroke: pitchColours.grass, strokeWidth: 0.6 * markScale };

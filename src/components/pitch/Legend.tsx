@@ -6,7 +6,7 @@ import { fonts, spacing } from '@/config/theme';
 import type { AnalyzedEvent, EventCategory } from '@/stats';
 
 import { Icon, Text } from '../ui';
-import { listLegendItems, type LegendItem } from './legendItems';
+import { listLegendItems, listTotalItems, type LegendItem } from './legendItems';
 import { MarkGlyph } from './MarkGlyph';
 import type { PitchView } from './projection';
 
@@ -28,16 +28,35 @@ const LegendEntry = memo(function LegendEntry({ count, label, ...glyph }: Legend
   );
 });
 
+function LegendEntries({ items, scale }: { items: LegendItem[]; scale: number }): ReactElement {
+  return (
+    <View style={[styles.entries, { columnGap: spacing.ms * scale, minHeight: LINE_HEIGHT * scale }]}>
+      {items.map((item, index) => (
+        <LegendEntry key={index} {...item} scale={scale} />
+      ))}
+    </View>
+  );
+}
+
 interface LegendProps {
   events: readonly AnalyzedEvent[];
   categories: readonly EventCategory[];
+  /** With more categories than this, the legend gives only each category's total. */
+  maxRowCount?: number;
   scale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Counts `events` by outcome, one row for each of `categories`. */
-export function Legend({ events, categories, scale = 1, style }: LegendProps): ReactElement {
+export function Legend({ events, categories, maxRowCount = 3, scale = 1, style }: LegendProps): ReactElement {
   const { t } = useTranslation();
+  if (categories.length > maxRowCount) {
+    return (
+      <View testID="legend" style={[styles.row, style]}>
+        <LegendEntries items={listTotalItems(events, categories)} scale={scale} />
+      </View>
+    );
+  }
   return (
     <View testID="legend" style={[{ gap: 6 * scale }, style]}>
       {categories.map((category) => (
@@ -51,11 +70,7 @@ export function Legend({ events, categories, scale = 1, style }: LegendProps): R
               {t(`pitch.category.${category}`)}
             </Text>
           )}
-          <View style={[styles.entries, { columnGap: spacing.ms * scale }]}>
-            {listLegendItems(events, category).map((item) => (
-              <LegendEntry key={`${item.shape}-${item.outcome}`} {...item} scale={scale} />
-            ))}
-          </View>
+          <LegendEntries items={listLegendItems(events, category)} scale={scale} />
         </View>
       ))}
     </View>

@@ -7,9 +7,12 @@ import { pitchColours } from '@/config/theme';
 import { buildLinesPath, buildSpotsPath, buildStripesPath } from './markings';
 import type { PitchProjection } from './projection';
 
-const MIN_LINE_WIDTH = 0.75;
-
-const Markings = memo(function Markings({ projection }: { projection: PitchProjection }): ReactElement {
+/** The stripes and lines, for an SVG of the caller's own. */
+export const PitchMarkings = memo(function PitchMarkings({
+  projection,
+}: {
+  projection: PitchProjection;
+}): ReactElement {
   return (
     <>
       <Path d={buildStripesPath(projection)} fill={pitchColours.stripe} />
@@ -17,7 +20,7 @@ const Markings = memo(function Markings({ projection }: { projection: PitchProje
         d={buildLinesPath(projection)}
         fill="none"
         stroke={pitchColours.line}
-        strokeWidth={Math.max(projection.markScale, MIN_LINE_WIDTH)}
+        strokeWidth={projection.markScale}
       />
       <Path d={buildSpotsPath(projection)} fill={pitchColours.line} />
     </>
@@ -44,7 +47,7 @@ export function Pitch({ projection, summary, children, testID }: PitchProps): Re
       style={[styles.grass, { width, height }]}
     >
       <Svg width={width} height={height}>
-        <Markings projection={projection} />
+        <PitchMarkings projection={projection} />
         {children}
       </Svg>
     </View>

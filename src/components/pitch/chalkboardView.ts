@@ -9,7 +9,7 @@ export type ChalkboardView = Pick<PitchOptions, 'view' | 'depthMetres'>;
  * The crop fits the shots of the whole match, so that it keeps its size while the period changes.
  */
 export function getChalkboardView(analysis: MatchAnalysis, filter: EventFilter): ChalkboardView {
-  if (filter.categories.some((category) => category !== 'shots')) return { view: 'horizontal' };
+  if (filter.categories.length !== 1 || filter.categories[0] !== 'shots') return { view: 'horizontal' };
   const shots = selectEvents(analysis, filter, FULL_MATCH_RANGE);
   return { view: 'attackingEnd', depthMetres: getDepthMetres(shots) };
 }

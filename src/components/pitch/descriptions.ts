@@ -103,7 +103,7 @@ export function describeCount(
   categories: readonly EventCategory[],
 ): string {
   const [category = 'events'] = categories.length === 1 ? categories : [];
-  return i18n.t(`pitch.count.${category}`, { count: events.length });
+  return `${events.length} ${i18n.t(`pitch.noun.${category}`, { count: events.length })}`;
 }
 
 /** Gives the main figure of a single category, "91% accuracy" or "1.33 xG", or null when it has none. */

@@ -10,7 +10,7 @@ export { listLegendItems, type LegendItem } from './legendItems';
 export { MarkGlyph, type GlyphShape } from './MarkGlyph';
 export { CATEGORY_SHAPES, getShotRadius, layOutMarks, type Mark } from './marks';
 export { buildArrowPaths, buildCirclePath, buildLinePath, getDistance, moveToward } from './paths';
-export { Pitch } from './Pitch';
+export { Pitch, PitchMarkings } from './Pitch';
 export { PitchFrame } from './PitchFrame';
 export { HeatGridBoard } from './players/HeatGridBoard';
 export { InfluenceBoard } from './players/InfluenceBoard';

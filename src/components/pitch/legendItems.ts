@@ -52,3 +52,16 @@ export function listLegendItems(events: readonly AnalyzedEvent[], category: Even
   if (otherCount === 0) return items;
   return [...items, { shape, outcome: 'none', count: otherCount, label: i18n.t('pitch.legend.other') }];
 }
+
+/** Returns one item for each of `categories` that occurs in `events`, without splitting by outcome. */
+export function listTotalItems(
+  events: readonly AnalyzedEvent[],
+  categories: readonly EventCategory[],
+): LegendItem[] {
+  return categories.flatMap((category): LegendItem[] => {
+    const count = countCategory(events, category).totalCount;
+    const label = i18n.t(`pitch.noun.${category}`, { count });
+    const outcome = category === 'fouls' ? 'fail' : 'success';
+    return count === 0 ? [] : [{ shape: CATEGORY_SHAPES[category], outcome, count, label }];
+  });
+}

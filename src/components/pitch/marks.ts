@@ -25,7 +25,7 @@ export const CATEGORY_SHAPES: Record<EventCategory, MarkShape | 'arrow'> = {
   tackles: 'diamond',
   interceptions: 'square',
   clearances: 'invertedTriangle',
-  fouls: 'circle',
+  fouls: 'cross',
 };
 
 /** The geometry of one event in one projection. */
@@ -54,8 +54,8 @@ function buildMark(event: AnalyzedEvent, { project, markScale }: PitchProjection
   const endPoint = getEndPoint(event);
   const start = project(event);
   const end = endPoint && project(endPoint);
-  const radius = (end && categoryShape === 'arrow' ? ARROW_START_RADIUS : POINT_RADIUS) * markScale;
   const isArrow = end !== null && categoryShape === 'arrow';
+  const radius = (isArrow ? ARROW_START_RADIUS : POINT_RADIUS) * markScale;
   return {
     event,
     kind: isArrow ? 'arrow' : 'point',

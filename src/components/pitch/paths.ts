@@ -2,7 +2,7 @@ import type { Point, Rectangle } from './projection';
 
 // Closed shapes all run clockwise, so that overlapping shapes in one path do not cut holes in each other.
 
-export type MarkShape = 'circle' | 'diamond' | 'square' | 'triangle' | 'invertedTriangle';
+export type MarkShape = 'circle' | 'diamond' | 'square' | 'triangle' | 'invertedTriangle' | 'cross';
 
 /** Vertices in units of the radius, sized so that every shape looks as heavy as the circle. */
 // prettier-ignore
@@ -11,6 +11,7 @@ const SHAPE_VERTICES: Record<Exclude<MarkShape, 'circle'>, [number, number][]> =
   square: [[-0.9, -0.9], [0.9, -0.9], [0.9, 0.9], [-0.9, 0.9]],
   triangle: [[0, -1.2], [1.2, 0.9], [-1.2, 0.9]],
   invertedTriangle: [[-1.2, -0.9], [1.2, -0.9], [0, 1.2]],
+  cross: [[-0.9, -0.9], [0, -0.1], [0.9, -0.9], [0.1, 0], [0.9, 0.9], [0, 0.1], [-0.9, 0.9], [-0.1, 0]],
 };
 const ARROWHEAD_HALF_WIDTH = 0.42;
 

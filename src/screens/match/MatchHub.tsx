@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui';
 import type { MatchData } from '@/hooks/useMatch';
 import type { HubTabParamList } from '@/navigation/types';
 
+import { ChalkboardTab } from '../chalkboard/ChalkboardTab';
 import { HubHeader } from './header/HubHeader';
 import { HubMatchContext, ScoreboardLayoutContext } from './HubContext';
 import { HubTabLayout } from './HubTabLayout';
@@ -39,7 +40,7 @@ export function MatchHub({ data, updatedAt }: MatchHubProps): ReactElement {
           >
             <Tabs.Screen name="Timeline" component={TimelineTab} />
 
-            {hasFullCoverage && null /* Chalkboard replaces the null */}
+            {hasFullCoverage && <Tabs.Screen name="Chalkboard" component={ChalkboardTab} />}
 
             {/* Compare */}
 

@@ -60,7 +60,7 @@ export function describeBuildUpStep(event: AnalyzedEvent, playersById: PlayersBy
 export function describeBuildUp({ kind, passCount, durationSeconds, shot }: BuildUp): string {
   return joinDetails([
     kind !== 'move' && kind !== 'looseBall' && i18n.t(`buildUps.kind.${kind}`),
-    passCount > 0 && i18n.t('pitch.count.passes', { count: passCount }),
+    passCount > 0 && `${passCount} ${i18n.t('pitch.noun.passes', { count: passCount })}`,
     durationSeconds > 0 && kind !== 'rebound' && i18n.t('buildUps.seconds', { count: durationSeconds }),
     kind !== 'ownGoal' && formatExpectedGoals(shot.expectedGoals),
   ]);
