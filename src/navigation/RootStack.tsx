@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { PlayerDetailScreen } from '@/screens/players/detail/PlayerDetailScreen';
 import { ShareScreen } from '@/screens/share/ShareScreen';
 import { PitchZoomScreen } from '@/screens/chalkboard/zoom/PitchZoomScreen';
 import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
@@ -23,6 +24,7 @@ export function RootStack(): ReactElement {
       </Stack.Group>
       {/* A swipe back starts at the screen's edge only, since a sideways drag selects a period. */}
       <Stack.Screen name="Match" component={MatchScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
     </Stack.Navigator>
   );

@@ -23,12 +23,13 @@ export type HubTabParamList = {
 
   Chalkboard: { filter?: EventFilter } | undefined;
 
-  Compare: undefined;
+  /** `playerId` is the player to compare with another. */
+  Compare: { playerId: string } | undefined;
 
   Players: undefined;
 
   /** `goalId` is the id of the goal event whose build-up plays. */
-  BuildUps: { goalId: string } | undefined;
+  BuildUps: { goalId?: string } | undefined;
 };
 
 export type RootStackParamList = {

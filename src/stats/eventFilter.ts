@@ -1,6 +1,6 @@
 import type { MatchAnalysis } from './analysis';
 import type { AnalyzedEvent } from './analyzedEvents';
-import { getOutcome, isShot } from './eventKinds';
+import { getOutcome, isOnBall, isShot } from './eventKinds';
 import { getEndPoint } from './geometry';
 import { isInRange, type MinuteRange } from './ranges';
 import { isInZoneArea, type ZoneArea } from './zones';
@@ -29,6 +29,7 @@ export interface ZoneFilter {
 export interface EventFilter {
   teamId: string;
   playerId?: string;
+  /** All of them together select every on-ball event, so own goals too, like the heat grid. */
   categories: EventCategory[];
   outcome?: 'success' | 'fail';
   zone?: ZoneFilter;
@@ -76,12 +77,13 @@ export function selectEvents(
   range: MinuteRange,
 ): AnalyzedEvent[] {
   const { teamId, playerId, categories, outcome, zone, passPair } = filter;
+  const hasEveryCategory = EVENT_CATEGORIES.every((category) => categories.includes(category));
   return analysis.events.filter(
     (event) =>
       event.teamId === teamId &&
       isInRange(event.rangeMinute, range) &&
       (!playerId || event.playerId === playerId) &&
-      categories.some((category) => isInCategory(event, category)) &&
+      (hasEveryCategory ? isOnBall(event) : categories.some((category) => isInCategory(event, category))) &&
       (!outcome || getOutcome(event) === outcome) &&
       (!zone || isInZone(event, zone)) &&
       (!passPair || isPassBetween(event, passPair)),

@@ -114,6 +114,7 @@ it('selects as many events for a chalkboard as the figures count', () => {
       const selected = selectEvents(analysis, { teamId: 'home', categories: [...EVENT_CATEGORIES] }, range);
 
       expect(getTeamFigures(aggregateRange(analysis, range), 'home')).toMatchObject({
+        actionCount: selected.length,
         passCount: countCategory(selected, 'passes').totalCount,
         shotCount: countCategory(selected, 'shots').totalCount,
         shotOnTargetCount: countCategory(selected, 'shots').successCount,

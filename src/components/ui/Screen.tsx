@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 }
 
 interface ScreenScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   /** Set when no bar lies between the content and the home indicator. */
   hasBottomInset?: boolean;
   /** Centres one readable column on a tablet. */

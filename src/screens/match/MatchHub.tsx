@@ -6,7 +6,9 @@ import { Screen } from '@/components/ui';
 import type { MatchData } from '@/hooks/useMatch';
 import type { HubTabParamList } from '@/navigation/types';
 
+import { BuildUpsTab } from '../buildUps/BuildUpsTab';
 import { ChalkboardTab } from '../chalkboard/ChalkboardTab';
+import { PlayersTab } from '../players/PlayersTab';
 import { HubHeader } from './header/HubHeader';
 import { HubMatchContext, ScoreboardLayoutContext } from './HubContext';
 import { HubTabLayout } from './HubTabLayout';
@@ -44,9 +46,9 @@ export function MatchHub({ data, updatedAt }: MatchHubProps): ReactElement {
 
             {/* Compare */}
 
-            {/* Players */}
+            <Tabs.Screen name="Players" component={PlayersTab} />
 
-            {/* BuildUps */}
+            <Tabs.Screen name="BuildUps" component={BuildUpsTab} />
           </Tabs.Navigator>
         </Screen>
       </ScoreboardLayoutContext>

@@ -1,0 +1,5 @@
+import type { Match, Team } from '@/api/generated';
+
+export function getTeam({ homeTeam, awayTeam }: Pick<Match, 'homeTeam' | 'awayTeam'>, teamId: string): Team {
+  return teamId === homeTeam.id ? homeTeam : awayTeam;
+}
