@@ -7,8 +7,8 @@ import { Text } from '../ui';
 
 const FONT_SIZE = 11;
 export const LABEL_HEIGHT = 14;
-const MAX_LABEL_WIDTH = 84;
-const LATIN_CHARACTER_WIDTH = 6.3;
+const MAX_LABEL_WIDTH = 92;
+const LATIN_CHARACTER_WIDTH = 6.6;
 /** Characters from here on, such as Han and Hangul, are as wide as the font size. */
 const FIRST_WIDE_CHARACTER = '\u2e80';
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttackLabel } from '@/components/pitch';
+import { AttackLabel, type PitchView } from '@/components/pitch';
 import { Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 
-/** The line under a horizontal pitch: how to read it, and the direction of attack. */
-export function PitchCaption({ text }: { text: string }): ReactElement {
+/** The line under a pitch: how to read it, and the direction of attack. */
+export function PitchCaption({ text, view }: { text: string; view: PitchView }): ReactElement {
   return (
     <View style={styles.row}>
       <Text variant="small" tone="secondaryText" style={styles.text}>
         {text}
       </Text>
-      <AttackLabel view="horizontal" />
+      <AttackLabel view={view} />
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { getPassNetwork, type MinuteRange, type RangeAggregate } from '@/stats';
 import { PassCombinations } from './PassCombinations';
 import { PitchCaption } from './PitchCaption';
 
+const UPRIGHT_MARK_SCALE = 1.1;
 const SHAPE_VIEWS = ['influence', 'passNetwork'] as const;
 export type ShapeView = (typeof SHAPE_VIEWS)[number];
 
@@ -60,6 +61,8 @@ export function TeamShape({
     );
 
   const isNetwork = view === 'passNetwork';
+  // Upright, a phone gives the links half as much room again.
+  const pitchView = isNetwork && !isWide ? 'vertical' : 'horizontal';
   const textKey = isNetwork ? 'players.network' : 'players.shape';
   return (
     <>
@@ -77,7 +80,7 @@ export function TeamShape({
           </View>
           <InfoButton title={t(`${textKey}.title`)} explanation={t(`${textKey}.explanation`)} />
         </View>
-        <PitchFrame view="horizontal">
+        <PitchFrame view={pitchView} markScale={pitchView === 'vertical' ? UPRIGHT_MARK_SCALE : undefined}>
           {(projection) => {
             const boardProps = { colours, projection, onPressPlayer };
             return isNetwork ? (
@@ -88,6 +91,7 @@ export function TeamShape({
           }}
         </PitchFrame>
         <PitchCaption
+          view={pitchView}
           text={network.positions.length > 0 ? t(`${textKey}.caption`) : t('players.noActions.help')}
         />
       </Card>

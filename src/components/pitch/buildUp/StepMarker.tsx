@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { pitchColours } from '@/config/theme';
 import { applyOpacity, type TeamColours } from '@/utils/teamColours';
 
 import { PlayerDisc } from '../../match/PlayerDisc';
 import { Figure } from '../../ui';
-import { PitchLabel } from '../PitchLabel';
+import { getLabelFrameWidth, PitchLabel } from '../PitchLabel';
 import { BADGE_GAP, BADGE_WIDTH, type StepLabel } from './labels';
 import type { StepDisc } from './layout';
 
@@ -18,6 +18,13 @@ interface StepMarkerProps {
   markScale: number;
   stepNumber: number;
   isActive: boolean;
+}
+
+/** The view is wider than the label's estimated frame, on the side away from the step number. */
+function getLabelStyle({ frame, name, isReversed }: StepLabel, markScale: number): ViewStyle {
+  const width = (BADGE_WIDTH + BADGE_GAP + getLabelFrameWidth(name ?? '')) * markScale;
+  const left = isReversed ? frame.x + frame.width - width : frame.x;
+  return { left, top: frame.y, width, height: frame.height, gap: BADGE_GAP * markScale };
 }
 
 /** A player's disc with its step number and surname, positioned over a `Pitch`. */
@@ -42,8 +49,7 @@ export const StepMarker = memo(function StepMarker({
           style={[
             styles.overlay,
             label.isReversed ? styles.reversedRow : styles.row,
-            { left: label.frame.x, top: label.frame.y, width: label.frame.width, height: label.frame.height },
-            { gap: BADGE_GAP * markScale },
+            getLabelStyle(label, markScale),
           ]}
         >
           <View style={[styles.badge, badgeSize, isActive && styles.activeBadge]}>

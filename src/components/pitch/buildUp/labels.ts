@@ -17,7 +17,7 @@ const MAX_COVERED_AREA = 70;
 /** A step number and a surname beside a disc. */
 export interface StepLabel {
   frame: Rectangle;
-  /** Null when the player is unknown or there is no room. */
+  /** Null when the player is unknown or named at another disc, or there is no room. */
   name: string | null;
   /** True left of the disc, where the number follows the name. */
   isReversed: boolean;
@@ -53,7 +53,7 @@ function listCandidates(disc: StepDisc, name: string | null, markScale: number):
   ];
 }
 
-/** Returns a label for each disc, where it covers least. The scorer chooses first. */
+/** Returns a label for each disc, where it covers least. The scorer chooses first, and each player is named once. */
 export function layOutStepLabels(
   { discs, paths }: BuildUpLayout,
   playersById: PlayersById,
@@ -79,7 +79,11 @@ export function layOutStepLabels(
   const labelsByDisc = new Map<StepDisc, StepLabel>();
   for (const disc of [...discs].reverse()) {
     const player = findPlayer(playersById, disc.event.playerId);
-    const named = findBest(disc, player ? getSurname(player.name) : null);
+    const name = player ? getSurname(player.name) : null;
+    const isNamed = [...labelsByDisc].some(
+      ([other, label]) => label.name && other.event.playerId === player?.id,
+    );
+    const named = findBest(disc, isNamed ? null : name);
     const { label } = named.cost <= MAX_COVERED_AREA ? named : findBest(disc, null);
     labelsByDisc.set(disc, label);
     solids.push(label.frame);

@@ -5,14 +5,14 @@ import { getDepthMetres, type PitchOptions, type PitchProjection, type Point } f
 import { separateDiscs, type Disc } from '../separateDiscs';
 import { listBuildUpSteps } from './steps';
 
-const DISC_RADIUS = 10;
-const DISC_GAP = 9;
+const DISC_RADIUS = 10.5;
+const DISC_GAP = 13;
 const ARROW_GAP = 2;
-/** A ball that lands within this many radii of the next disc is drawn straight to it. */
+/** A ball that lands within this many radii of either disc is drawn straight to the next. */
 const SNAP_RADII = 2.6;
 const MIN_DEPTH_METRES = 32;
 /** A deeper move would be too tall upright, and is drawn on the whole pitch. */
-const MAX_UPRIGHT_DEPTH_METRES = 66;
+const MAX_UPRIGHT_DEPTH_METRES = 88;
 
 /** One player's consecutive events at about the same point. */
 export interface StepDisc extends Disc {
@@ -73,7 +73,8 @@ function layOutPath(disc: StepDisc, nextDisc: StepDisc | undefined, projection: 
   const direct = leaveDisc(moveToward(nextDisc, disc, inset));
   if (!endPoint) return { disc, flight: null, carry: direct };
   const landing = projection.project(endPoint);
-  if (getDistance(landing, nextDisc) < SNAP_RADII * disc.radius) return { disc, flight: direct, carry: null };
+  const nearestDistance = Math.min(getDistance(landing, disc), getDistance(landing, nextDisc));
+  if (nearestDistance < SNAP_RADII * disc.radius) return { disc, flight: direct, carry: null };
   return {
     disc,
     flight: leaveDisc(landing),

@@ -58,10 +58,11 @@ export function describeBuildUpStep(event: AnalyzedEvent, playersById: PlayersBy
 
 /** Gives the facts of a goal in one line: "3 passes · 9 seconds · 0.13 xG". */
 export function describeBuildUp({ kind, passCount, durationSeconds, shot }: BuildUp): string {
+  const hasDuration = kind === 'move' && passCount > 0 && durationSeconds > 0;
   return joinDetails([
     kind !== 'move' && kind !== 'looseBall' && i18n.t(`buildUps.kind.${kind}`),
     passCount > 0 && `${passCount} ${i18n.t('pitch.noun.passes', { count: passCount })}`,
-    durationSeconds > 0 && kind !== 'rebound' && i18n.t('buildUps.seconds', { count: durationSeconds }),
+    hasDuration && i18n.t('buildUps.seconds', { count: durationSeconds }),
     kind !== 'ownGoal' && formatExpectedGoals(shot.expectedGoals),
   ]);
 }

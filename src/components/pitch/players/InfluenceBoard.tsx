@@ -12,6 +12,8 @@ import { PlayerMarker } from './PlayerMarker';
 import { layOutPlayerNodes } from './playerNodes';
 import { getReveal } from './reveal';
 
+const MAX_RADIUS = 16.5;
+
 interface InfluenceBoardProps {
   positions: readonly AveragePosition[];
   aggregate: RangeAggregate;
@@ -36,6 +38,7 @@ export function InfluenceBoard({
   const nodes = layOutPlayerNodes(
     positions,
     (player) => getPlayerFigures(aggregate, player.id).influenceScore,
+    MAX_RADIUS,
     projection,
   ).sort((first, second) => second.value - first.value);
   const scores = nodes.map(({ player, value }) => `${player.name} ${formatInfluence(value)}`).join(', ');

@@ -18,10 +18,11 @@ import { getReveal } from './reveal';
 /** Weaker links are left out, so that the strong ones stay readable. */
 const MAX_LINK_COUNT = 22;
 const SUMMARY_LINK_COUNT = 5;
-const MIN_LINK_WIDTH = 0.7;
-const MAX_LINK_WIDTH = 6;
+const MAX_RADIUS = 12.5;
+const MIN_LINK_WIDTH = 0.6;
+const MAX_LINK_WIDTH = 5.5;
 const MIN_LINK_OPACITY = 0.14;
-const MAX_LINK_OPACITY = 0.8;
+const MAX_LINK_OPACITY = 0.85;
 
 interface PassNetworkBoardProps {
   network: PassNetwork;
@@ -47,7 +48,7 @@ export function PassNetworkBoard({
       (sum, { players, passCount }) => (players.includes(player) ? sum + passCount : sum),
       0,
     );
-  const nodes = layOutPlayerNodes(positions, countPasses, projection);
+  const nodes = layOutPlayerNodes(positions, countPasses, MAX_RADIUS, projection);
   const links = combinations
     .map(({ players, passCount }) => ({
       ends: nodes.filter(({ player }) => players.includes(player)),
@@ -65,7 +66,7 @@ export function PassNetworkBoard({
     <View>
       <Pitch projection={projection} summary={t('players.network.summary', { pairs: pairs.join('. ') })}>
         {links.map(({ ends, passCount }, index) => {
-          const strength = (passCount / maxPassCount) ** 1.5;
+          const strength = passCount / maxPassCount;
           const opacity = MIN_LINK_OPACITY + (MAX_LINK_OPACITY - MIN_LINK_OPACITY) * strength;
           return (
             <Path

@@ -7,7 +7,6 @@ import type { PitchProjection, Point } from '../projection';
 import { separateRectangles } from '../rectangles';
 
 const MIN_RADIUS = 9.5;
-const MAX_RADIUS = 16.5;
 const NODE_GAP = 3;
 
 /** A player's disc, with its centre in layout pixels. */
@@ -18,10 +17,11 @@ export interface PlayerNode extends Point {
   value: number;
 }
 
-/** Sizes a disc by `getValue` at each position, and moves the discs until they and their names are apart. */
+/** Sizes a disc at each position by `getValue`, up to `maxRadius`, and moves the discs until they and their names are apart. */
 export function layOutPlayerNodes(
   positions: readonly AveragePosition[],
   getValue: (player: Player) => number,
+  maxRadius: number,
   projection: PitchProjection,
 ): PlayerNode[] {
   const { project, markScale } = projection;
@@ -29,7 +29,7 @@ export function layOutPlayerNodes(
   const frames = positions.map((position) => {
     const { player } = position;
     const value = getValue(player);
-    const radius = (MIN_RADIUS + ((MAX_RADIUS - MIN_RADIUS) * Math.max(value, 0)) / maxValue) * markScale;
+    const radius = (MIN_RADIUS + ((maxRadius - MIN_RADIUS) * Math.max(value, 0)) / maxValue) * markScale;
     const centre = project(position);
     const labelWidth = estimateLabelWidth(getSurname(player.name)) * markScale;
     const width = Math.max(2 * radius, labelWidth) + NODE_GAP * markScale;

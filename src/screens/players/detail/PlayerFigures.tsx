@@ -49,7 +49,10 @@ export function PlayerFigures({ figures, onPressCell }: PlayerFiguresProps): Rea
           <HeatGridBoard heatGrid={figures.heatGrid} projection={projection} onPressCell={onPressCell} />
         )}
       </PitchFrame>
-      <PitchCaption text={t(figures.actionCount > 0 ? 'players.heatGrid.hint' : 'players.heatGrid.empty')} />
+      <PitchCaption
+        view="horizontal"
+        text={t(figures.actionCount > 0 ? 'players.heatGrid.hint' : 'players.heatGrid.empty')}
+      />
     </Card>
   );
   const breakdown = (
