@@ -16,9 +16,9 @@ const PERIOD_BAR_TABS: readonly HubTabName[] = ['Chalkboard', 'Players', 'BuildU
 /** Surrounds a tab's body with its lock and its period bar. */
 export function HubTabLayout({ name, children }: { name: HubTabName; children: ReactNode }): ReactElement {
   const hasFullCoverage = useHubMatch().match.competition.coverageLevel === 'full';
-  if (name === 'BuildUps' && !hasFullCoverage) return <CoverageNotice />;
-
   const feature = TAB_FEATURES[name];
+  if (feature && !hasFullCoverage) return <CoverageNotice />;
+
   const content = (
     <>
       <View style={styles.body}>{children}</View>

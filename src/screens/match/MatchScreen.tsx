@@ -6,6 +6,7 @@ import { EmptyState, QueryState, Screen, ScreenHeader } from '@/components/ui';
 import { useMatch } from '@/hooks/useMatch';
 import type { RootScreenProps } from '@/navigation/types';
 
+import { PreMatch } from '../preMatch/PreMatch';
 import { HubSkeleton } from './HubSkeleton';
 import { MatchHub } from './MatchHub';
 import { PostponedMatch } from './PostponedMatch';
@@ -22,7 +23,7 @@ export function MatchScreen({ route, navigation }: RootScreenProps<'Match'>): Re
   useGoalHaptic(data?.match);
   usePeriodReset(matchId);
 
-  // PreMatch goes here, for a scheduled match.
+  if (data?.match.status === 'scheduled') return <PreMatch match={data.match} />;
   if (data?.match.status === 'postponed')
     return <PostponedMatch data={data} updatedAt={query.dataUpdatedAt} />;
   if (data) return <MatchHub key={matchId} data={data} updatedAt={query.dataUpdatedAt} />;

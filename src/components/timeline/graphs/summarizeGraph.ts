@@ -1,18 +1,14 @@
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
-import { getExpectedGoalsRace, getHomePossession, getMomentum, isInRange, type MinuteRange } from '@/stats';
+import { getExpectedGoalsRace, getMomentum, isInRange, type MinuteRange } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
+import { getPossessionPercentages } from '@/utils/possession';
 
 import { getTotal } from './ExpectedGoalsGraph';
 import type { GraphKind } from './types';
 
 function getSideValues({ analysis, possession }: MatchData, graph: GraphKind, range: MinuteRange) {
-  if (graph === 'possession') {
-    const homeShare = getHomePossession(possession, range);
-    if (homeShare === null) return null;
-    const home = Math.round(homeShare * 100);
-    return { home, away: 100 - home };
-  }
+  if (graph === 'possession') return getPossessionPercentages(possession, range);
   if (graph === 'momentum') {
     const points = getMomentum(analysis).filter(({ minute }) => isInRange(minute, range));
     return {

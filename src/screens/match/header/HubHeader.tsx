@@ -1,15 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { TeamBackdrop } from '@/components/match/TeamBackdrop';
 import { OfflineBanner } from '@/components/network/OfflineBanner';
+import { TvDelayChip } from '@/components/network/TvDelayChip';
 import { ScreenHeader } from '@/components/ui';
 import { spacing } from '@/config/theme';
-import { createStyles } from '@/context/ThemeContext';
 import { useMatchColours } from '@/hooks/useMatchColours';
+import { isInPlay } from '@/utils/matchStatus';
 
 import { useHubMatch, useScoreboardLayout } from '../HubContext';
 import { CompactScore } from './CompactScore';
@@ -25,7 +26,6 @@ const SCORE_HIDDEN_OFFSET = 48;
  * padding, so that it shrinks as the tab scrolls without resizing the scroll view.
  */
 export function HubHeader({ updatedAt, ...tabBar }: BottomTabBarProps & { updatedAt: number }): ReactElement {
-  const styles = useStyles();
   const data = useHubMatch();
   const { match } = data;
   const { home, away } = useMatchColours(match);
@@ -57,7 +57,12 @@ export function HubHeader({ updatedAt, ...tabBar }: BottomTabBarProps & { update
         title={match.competition.name}
         actions={isTimeline ? <MatchActions match={match} /> : renderTabAction?.({ canGoBack: true })}
       >
-        {isTimeline && !isScoreHidden ? undefined : <CompactScore match={match} />}
+        {isTimeline && !isScoreHidden ? undefined : (
+          <>
+            <CompactScore match={match} />
+            {!isTimeline && isInPlay(match) && <TvDelayChip />}
+          </>
+        )}
       </ScreenHeader>
       <Animated.View style={[styles.scoreboardWindow, windowStyle]}>
         {isTimeline && (
@@ -75,10 +80,10 @@ export function HubHeader({ updatedAt, ...tabBar }: BottomTabBarProps & { update
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   // Touches on the scoreboard reach the scroll view beneath it.
   header: { zIndex: 1, pointerEvents: 'box-none' },
   scoreboardWindow: { overflow: 'hidden', pointerEvents: 'box-none' },
   scoreboard: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   banner: { marginTop: spacing.ms, marginHorizontal: spacing.md },
-}));
+});

@@ -1,47 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Team } from '@/api/generated';
+import { MatchBanner } from '@/components/match/MatchBanner';
+import { MatchStatusLabel } from '@/components/match/MatchStatusLabel';
 import { Scorers } from '@/components/match/Scorers';
-import { TeamBadge } from '@/components/match/TeamBadge';
 import { TvDelayChip } from '@/components/network/TvDelayChip';
-import { Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
-import { useMatchColours } from '@/hooks/useMatchColours';
-import type { TeamColours } from '@/utils/teamColours';
+import { isInPlay } from '@/utils/matchStatus';
 
 import { Score } from './Score';
 
 /** The full score header: teams, score, status and scorers. */
 export function Scoreboard({ data }: { data: MatchData }): ReactElement {
   const { match } = data;
-  const { home, away } = useMatchColours(match);
-  const isInPlay = match.status === 'live' || match.status === 'halftime';
   return (
     <View style={styles.scoreboard}>
       <View style={styles.summary}>
-        <View style={styles.teams}>
-          <TeamColumn team={match.homeTeam} colours={home} />
-          <View style={styles.centre}>
+        <MatchBanner match={match} badgeSize={42}>
+          <View style={styles.score}>
             <Score match={match} size={52} />
+            <MatchStatusLabel match={match} isLong size={17} />
           </View>
-          <TeamColumn team={match.awayTeam} colours={away} />
-        </View>
+        </MatchBanner>
         <Scorers data={data} />
       </View>
-      {isInPlay && <TvDelayChip isAlwaysVisible />}
-    </View>
-  );
-}
-
-function TeamColumn({ team, colours }: { team: Team; colours: TeamColours }): ReactElement {
-  return (
-    <View style={styles.team}>
-      <TeamBadge team={team} colours={colours} size={42} />
-      <Text variant="bodyStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-        {team.name}
-      </Text>
+      {isInPlay(match) && <TvDelayChip isAlwaysVisible />}
     </View>
   );
 }
@@ -50,12 +34,9 @@ const styles = StyleSheet.create({
   scoreboard: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.ms,
-    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.sm,
     pointerEvents: 'box-none',
   },
-  summary: { width: '100%', maxWidth: 560, gap: spacing.sm, pointerEvents: 'none' },
-  teams: { flexDirection: 'row', gap: spacing.xs },
-  team: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  centre: { minWidth: 104, maxWidth: '42%', alignItems: 'center', marginTop: -6 },
+  summary: { width: '100%', gap: spacing.sm, pointerEvents: 'none' },
+  score: { maxWidth: 132, alignItems: 'center', marginTop: -spacing.xs },
 });

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SplitBar } from '@/components/match/StatRow';
+import { Figure, Text } from '@/components/ui';
+import { spacing } from '@/config/theme';
+import type { MatchColours } from '@/hooks/useMatchColours';
+
+import { getStatFormatter, type MatchStats, type StatName } from './teamStats';
+
+export function HalvesHeading({ title }: { title: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.heading}>
+      <Text variant="overline" tone="primary">
+        {t('timeline.presets.firstHalf')}
+      </Text>
+      <Text role="heading" variant="bodyStrong" align="center" numberOfLines={1} style={styles.fill}>
+        {title}
+      </Text>
+      <Text variant="overline" tone="primary">
+        {t('timeline.presets.secondHalf')}
+      </Text>
+    </View>
+  );
+}
+
+function formatStat(name: StatName, value: number | null): string {
+  return value === null ? '–' : getStatFormatter(name)(value);
+}
+
+interface HalvesStatRowProps {
+  name: StatName;
+  firstHalf: MatchStats;
+  secondHalf: MatchStats;
+  colours: MatchColours;
+}
+
+/** One statistic, with the first half on the left and the second on the right. */
+export function HalvesStatRow({ name, firstHalf, secondHalf, colours }: HalvesStatRowProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t(`timeline.stats.${name}`);
+  const accessibilityLabel = t('timeline.stats.halvesRow', {
+    label,
+    firstHome: formatStat(name, firstHalf.home[name]),
+    firstAway: formatStat(name, firstHalf.away[name]),
+    secondHome: formatStat(name, secondHalf.home[name]),
+    secondAway: formatStat(name, secondHalf.away[name]),
+  });
+  return (
+    <View accessible role="group" aria-label={accessibilityLabel}>
+      <Text variant="caption" tone="tintedText" align="center" numberOfLines={1}>
+        {label}
+      </Text>
+      <View style={styles.halves}>
+        <Half name={name} stats={firstHalf} colours={colours} />
+        <Half name={name} stats={secondHalf} colours={colours} />
+      </View>
+    </View>
+  );
+}
+
+function Half({
+  name,
+  stats,
+  colours,
+}: {
+  name: StatName;
+  stats: MatchStats;
+  colours: MatchColours;
+}): ReactElement {
+  const home = stats.home[name];
+  const away = stats.away[name];
+  return (
+    <View style={styles.half}>
+      <Figure size={17} colour={colours.home.tint} style={styles.value}>
+        {formatStat(name, home)}
+      </Figure>
+      <View style={styles.fill}>
+        <SplitBar
+          left={home ?? 0}
+          right={away ?? 0}
+          leftColour={colours.home.fill}
+          rightColour={colours.away.fill}
+          height={6}
+        />
+      </View>
+      <Figure size={17} colour={colours.away.tint} align="right" style={styles.value}>
+        {formatStat(name, away)}
+      </Figure>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  halves: { flexDirection: 'row', gap: spacing.xl },
+  half: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { minWidth: 28 },
+});

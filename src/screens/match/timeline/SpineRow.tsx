@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MinutePill } from '@/components/match/MinutePill';
+import { Text } from '@/components/ui';
+import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
+import { createStyles } from '@/context/ThemeContext';
+
+interface SpineRowProps {
+  isHome: boolean;
+  pillLabel: string;
+  icon: ReactNode;
+  title: string;
+  detail: string;
+  isEmphasised?: boolean;
+}
+
+/** A row around a central line of pills: the home team's on the left, and the away team's on the right. */
+export function SpineRow({
+  isHome,
+  pillLabel,
+  icon,
+  title,
+  detail,
+  isEmphasised = false,
+}: SpineRowProps): ReactElement {
+  const styles = useStyles();
+  const align = isHome ? 'right' : 'left';
+  return (
+    <View style={[styles.row, isHome && styles.reversed]}>
+      <View style={styles.side} />
+      <View style={styles.spine}>
+        <View style={styles.line} />
+        <MinutePill label={pillLabel} isSelected={isEmphasised} />
+        <View style={styles.line} />
+      </View>
+      <View style={[styles.side, isHome && styles.reversed]}>
+        {icon}
+        <View style={styles.labels}>
+          <Text variant={isEmphasised ? 'captionStrong' : 'captionMedium'} align={align} numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" tone="secondaryText" align={align} numberOfLines={2}>
+            {detail}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colours }) => ({
+  row: { minHeight: MIN_TOUCH_SIZE + 2, flexDirection: 'row', paddingHorizontal: spacing.sm },
+  reversed: { flexDirection: 'row-reverse' },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  spine: { minWidth: 56, alignItems: 'center' },
+  line: { flex: 1, width: 2, backgroundColor: colours.muted },
+  labels: { flex: 1 },
+}));
