@@ -25,7 +25,7 @@ from chalkline.live.hub import LiveHub
 from chalkline.live.limits import ConnectionLimiter
 from chalkline.live.router import router as live_router
 from chalkline.matches.changes import CHECK_INTERVAL_SECONDS, ChangeWatcher
-from chalkline.matches.response_cache import ResponseCache
+from chalkline.matches.response_cache import ResponseCache, ResponseCacheMiddleware
 from chalkline.matches.router import router as matches_router
 from chalkline.rate_limits import RateLimiter
 from chalkline.scheduling import Scheduler
@@ -82,11 +82,11 @@ def create_app(settings: Settings) -> FastAPI:
     )
     app.state.settings = settings
     add_error_handlers(app)
+    app.add_middleware(ResponseCacheMiddleware)
     # No route uses cookies, so another origin gains nothing that it could not request directly.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["GET", "HEAD", "POST"], expose_headers=["Retry-After"]
     )
-    # Routes are tried in order, so the most requested come first.
     app.include_router(matches_router)
     app.include_router(live_router)
     app.include_router(facts_router)

@@ -55,14 +55,20 @@ def template_database_url(tmp_path_factory):
         yield url
 
 
-@pytest.fixture
-def database_url(template_database_url, tmp_path):
+@contextmanager
+def copy_database(template_database_url, directory):
     template_name = make_url(template_database_url).database
     if TEST_DATABASE_URL:
         with create_postgresql_database(template_name) as url:
             yield url
     else:
-        yield f"sqlite:///{shutil.copy(template_name, tmp_path)}"
+        yield f"sqlite:///{shutil.copy(template_name, directory)}"
+
+
+@pytest.fixture
+def database_url(template_database_url, tmp_path):
+    with copy_database(template_database_url, tmp_path) as url:
+        yield url
 
 
 @pytest.fixture

@@ -31,7 +31,7 @@ class LogSummary:
 
 
 def build_event(match: MatchRow, record: EventRecord, first_seq: int) -> MatchEvent:
-    fields = dict(record)
+    fields = vars(record).copy()
     if not match.coordinates_normalized and record.period in ROTATED_PERIODS:
         for name in COORDINATE_FIELDS:
             if fields[name] is not None:

@@ -13,6 +13,8 @@ from cachetools import LRUCache
 from fastapi import Request, Response
 from pydantic_core import to_json
 from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.datastructures import Headers
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from chalkline.database import SessionFactory
 from chalkline.matches.changes import ChangeWatcher
@@ -36,20 +38,25 @@ class CachedResponse:
     body: bytes
     gzip_body: bytes
     etag: str
+    match_id: str | None
     revision: int
     expires_at: float
 
     def get_size(self) -> int:
         return len(self.body) + len(self.gzip_body) + ENTRY_OVERHEAD_BYTES
 
-    def create_response(self, request: Request) -> Response:
+    def create_response(self, request_headers: Headers) -> Response:
         headers = {"etag": self.etag, "cache-control": CACHE_CONTROL, "vary": "Accept-Encoding"}
-        if self.etag in request.headers.get("if-none-match", ""):
+        if self.etag in request_headers.get("if-none-match", ""):
             return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-        if ACCEPTS_GZIP.search(request.headers.get("accept-encoding", "")):
+        if ACCEPTS_GZIP.search(request_headers.get("accept-encoding", "")):
             headers["content-encoding"] = "gzip"
             return Response(self.gzip_body, headers=headers, media_type="application/json")
         return Response(self.body, headers=headers, media_type="application/json")
+
+
+def get_cache_key(scope: Scope) -> Hashable:
+    return scope["path"], scope["query_string"]
 
 
 class ResponseCache:
@@ -59,41 +66,63 @@ class ResponseCache:
         self._entries: LRUCache[Hashable, CachedResponse] = LRUCache(max_size_bytes, CachedResponse.get_size)
         self._pending_loads: dict[Hashable, asyncio.Task[CachedResponse]] = {}
 
-    async def get_response(
-        self, request: Request, load: Loader, *, match_id: str | None = None, delay_seconds: int = 0
-    ) -> Response:
-        """Answer from the cache, or from one `load` that concurrent requests for the same URL share.
+    def find_fresh_entry(self, scope: Scope) -> CachedResponse | None:
+        entry = self._entries.get(get_cache_key(scope))
+        if (
+            entry
+            and entry.revision == self._watcher.get_revision(entry.match_id)
+            and time.monotonic() < entry.expires_at
+        ):
+            return entry
+        return None
 
-        With `match_id`, only a change of that match invalidates the entry; without it, a change of any match does.
-        """
-        key = (request.scope["path"], request.scope["query_string"])
+    async def load_response(
+        self, scope: Scope, load: Loader, match_id: str | None, delay_seconds: int
+    ) -> CachedResponse:
+        """Run `load` once for concurrent requests of the same URL, and keep its result."""
+        key = get_cache_key(scope)
         revision = self._watcher.get_revision(match_id)
-        entry = self._entries.get(key)
-        if entry is None or entry.revision != revision or entry.expires_at <= time.monotonic():
-            load_key = (key, revision)
-            task = self._pending_loads.get(load_key)
-            if task is None:
-                lifetime_seconds = DELAYED_LIFETIME_SECONDS if delay_seconds else LIFETIME_SECONDS
-                task = asyncio.create_task(self._load_entry(key, load, revision, lifetime_seconds))
-                task.add_done_callback(lambda _task: self._pending_loads.pop(load_key))
-                self._pending_loads[load_key] = task
-            entry = await asyncio.shield(task)
-        return entry.create_response(request)
+        expires_at = time.monotonic() + (DELAYED_LIFETIME_SECONDS if delay_seconds else LIFETIME_SECONDS)
 
-    async def _load_entry(self, key: Hashable, load: Loader, revision: int, lifetime_seconds: float) -> CachedResponse:
-        expires_at = time.monotonic() + lifetime_seconds
-        async with self._session_factory() as session:
-            content = await load(session)
-        body = content if isinstance(content, bytes) else to_json(content)
-        gzip_body = await asyncio.to_thread(gzip.compress, body, GZIP_LEVEL)
-        etag = f'W/"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'
-        entry = CachedResponse(body, gzip_body, etag, revision, expires_at)
-        if entry.get_size() <= self._entries.maxsize:
-            self._entries[key] = entry
-        return entry
+        async def load_entry() -> CachedResponse:
+            try:
+                async with self._session_factory() as session:
+                    content = await load(session)
+                body = content if isinstance(content, bytes) else to_json(content)
+                gzip_body = await asyncio.to_thread(gzip.compress, body, GZIP_LEVEL)
+            finally:
+                del self._pending_loads[key, revision]
+            etag = f'W/"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'
+            entry = CachedResponse(body, gzip_body, etag, match_id, revision, expires_at)
+            if entry.get_size() <= self._entries.maxsize:
+                self._entries[key] = entry
+            return entry
+
+        if (key, revision) not in self._pending_loads:
+            self._pending_loads[key, revision] = asyncio.create_task(load_entry())
+        return await asyncio.shield(self._pending_loads[key, revision])
 
 
-def get_response_cache(request: Request) -> ResponseCache:
-    """A plain function, because resolving a dependency is a measurable share of a cached response's cost."""
+class ResponseCacheMiddleware:
+    """Answers a cached URL before routing and parameter validation, which cost more than the answer itself."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_get = scope["type"] == "http" and scope["method"] == "GET"
+        entry = scope["app"].state.response_cache.find_fresh_entry(scope) if is_get else None
+        app = entry.create_response(Headers(scope=scope)) if entry else self._app
+        await app(scope, receive, send)
+
+
+async def cache_response(
+    request: Request, load: Loader, *, match_id: str | None = None, delay_seconds: int = 0
+) -> Response:
+    """Answer with the result of `load`, and let the middleware repeat it to anyone: use it only for public data.
+
+    With `match_id`, only a change of that match invalidates the entry; without it, a change of any match does.
+    """
     cache: ResponseCache = request.app.state.response_cache
-    return cache
+    entry = await cache.load_response(request.scope, load, match_id, delay_seconds)
+    return entry.create_response(request.headers)

@@ -11,7 +11,7 @@ from chalkline.feed.on_demand import get_backfill
 from chalkline.matches import queries
 from chalkline.matches.parameters import AfterSeq, CompetitionId, DelaySeconds, MatchId
 from chalkline.matches.records import TEXT_PATTERN, Id, Instant
-from chalkline.matches.response_cache import get_response_cache
+from chalkline.matches.response_cache import cache_response
 from chalkline.matches.schemas import Competition, Match, MatchDetail, MatchSearchResult, MatchUpdate, PossessionSample
 from chalkline.matches.search import find_matches
 from chalkline.matches.snapshots import serialize_update
@@ -33,7 +33,7 @@ async def get_match_events(
         snapshot = await get_backfill(request).load_complete_snapshot(session, match_id, delay_seconds)
         return await serialize_update(session, snapshot, after_seq)
 
-    return await get_response_cache(request).get_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
+    return await cache_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
 
 
 @router.get("/matches/{matchId}/possession", response_model=list[PossessionSample])
@@ -42,14 +42,14 @@ async def get_possession(request: Request, match_id: MatchId, delay_seconds: Del
         snapshot = await get_backfill(request).load_complete_snapshot(session, match_id, delay_seconds)
         return snapshot.serialize_possession()
 
-    return await get_response_cache(request).get_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
+    return await cache_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
 
 
 @router.get("/matches/live", response_model=list[Match])
 async def list_live_matches(request: Request, delay_seconds: DelaySeconds = 0) -> Response:
     """Matches that are live or at half-time, by kick-off."""
     load = partial(queries.load_live_matches, delay_seconds=delay_seconds)
-    return await get_response_cache(request).get_response(request, load, delay_seconds=delay_seconds)
+    return await cache_response(request, load, delay_seconds=delay_seconds)
 
 
 @router.get("/matches/search", response_model=list[MatchSearchResult])
@@ -60,7 +60,7 @@ async def search_matches(
 ) -> Response:
     """Started, full-coverage matches with a team or player whose name contains `query`. Newest first, at most 30."""
     load = partial(find_matches, query=query, delay_seconds=delay_seconds)
-    return await get_response_cache(request).get_response(request, load, delay_seconds=delay_seconds)
+    return await cache_response(request, load, delay_seconds=delay_seconds)
 
 
 @router.get("/matches/{matchId}", response_model=MatchDetail)
@@ -71,7 +71,7 @@ async def get_match(request: Request, match_id: MatchId, delay_seconds: DelaySec
         snapshot = await get_backfill(request).load_snapshot(session, match_id, delay_seconds)
         return MatchDetail(match=snapshot.match, players=await queries.load_players(session, match_id))
 
-    return await get_response_cache(request).get_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
+    return await cache_response(request, load, match_id=match_id, delay_seconds=delay_seconds)
 
 
 @router.get("/matches", response_model=list[Match])
@@ -82,19 +82,19 @@ async def list_matches(
 ) -> Response:
     """The matches with these ids, by kick-off. Unknown ids are left out."""
     load = partial(queries.load_matches_by_id, match_ids=match_ids, delay_seconds=delay_seconds)
-    return await get_response_cache(request).get_response(request, load, delay_seconds=delay_seconds)
+    return await cache_response(request, load, delay_seconds=delay_seconds)
 
 
 @router.get("/competitions", response_model=list[Competition])
 async def list_competitions(request: Request) -> Response:
-    return await get_response_cache(request).get_response(request, queries.load_competitions)
+    return await cache_response(request, queries.load_competitions)
 
 
 @router.get("/competitions/{competitionId}/kickoffs", response_model=list[datetime])
 async def list_kickoffs(request: Request, competition_id: CompetitionId) -> Response:
     """The distinct kick-off instants of the current season, ascending."""
     load = partial(queries.load_kickoffs, competition_id=competition_id)
-    return await get_response_cache(request).get_response(request, load)
+    return await cache_response(request, load)
 
 
 @router.get("/competitions/{competitionId}/matches", response_model=list[Match])
@@ -112,4 +112,4 @@ async def list_fixtures(
     load = partial(
         queries.load_fixtures, competition_id=competition_id, start=start, end=end, delay_seconds=delay_seconds
     )
-    return await get_response_cache(request).get_response(request, load, delay_seconds=delay_seconds)
+    return await cache_response(request, load, delay_seconds=delay_seconds)

@@ -58,3 +58,20 @@ async def test_404_is_not_cached(store_match, client):
     await store_match(id="m2")
 
     assert (await get_update(client, "m2"))["match"]["id"] == "m2"
+
+
+async def test_repeated_request_costs_no_query(client, monkeypatch):
+    monkeypatch.setattr("chalkline.matches.response_cache.LIFETIME_SECONDS", 600)
+    first_response = await client.get(PATH)
+
+    monkeypatch.delattr("chalkline.feed.on_demand.require_snapshot")
+
+    assert (await client.get(PATH)).content == first_response.content
+
+
+async def test_cached_response_allows_other_origins(client):
+    await client.get(PATH)
+
+    response = await client.get(PATH, headers={"Origin": "http://localhost:8081"})
+
+    assert response.headers["Access-Control-Allow-Origin"] == "*"
