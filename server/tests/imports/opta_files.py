@@ -112,7 +112,6 @@ def build_f7(period_count, score):
     match_data = add_element(document, "MatchData")
     match_info = add_element(match_data, "MatchInfo")
     add_element(match_info, "Date", KICKOFF.strftime("%Y%m%dT%H%M%S%z"))
-    add_element(match_info, "Result", Type="PenaltyShootout" if period_count == 5 else "Normal")
     for period, name in enumerate(PERIOD_STAT_NAMES[:period_count], start=1):
         start = Action(PERIOD_START, period=period, seconds=0).format_time("%Y%m%dT%H%M%S%z")
         add_element(match_data, "Stat", start, Type=f"{name}_start")

@@ -12,7 +12,7 @@ from tests.imports import opta_files as opta
 from tests.imports import statsbomb_files as statsbomb
 from tests.imports.opta_files import Action
 from tests.imports.parsing import parse_files
-from tests.imports.statsperform_files import build_statsperform_files
+from tests.imports.statsperform_files import MA_PERIODS, build_statsperform_files
 
 ACTIONS = [Action(opta.PASS), Action(opta.GOAL, period=2)]
 SAMPLES = {
@@ -53,6 +53,15 @@ def test_statsbomb_locations_saved_as_integers_import_the_same():
     assert parse_sample("statsbomb", eventsFile=content) == parse_sample("statsbomb")
 
 
+def test_statsperform_numbers_saved_as_strings_import_the_same():
+    files = {
+        name: json.dumps(json.loads(content, parse_int=str)).encode()
+        for name, content in get_files("statsperform json").items()
+    }
+
+    assert parse_sample("statsperform json", **files) == parse_sample("statsperform json")
+
+
 @pytest.mark.parametrize("sample_name", SAMPLES)
 def test_truncated_file_is_named(sample_name):
     with pytest.raises(InvalidImportError, match=r"^eventsFile is not complete, valid (XML|JSON): .*line \d+"):
@@ -86,6 +95,22 @@ def test_lineups_of_another_match_are_refused(sample_name):
     content = get_files(sample_name)["lineupsFile"].replace(b"7001", b"7002")
 
     with pytest.raises(InvalidImportError, match="eventsFile is of match '7001', but lineupsFile is of match '7002'"):
+        parse_sample(sample_name, lineupsFile=content)
+
+
+@pytest.mark.parametrize(
+    ("sample_name", "second_half", "replacement"),
+    [
+        ("opta", b"second_half_start", b"other"),
+        ("statsperform xml", b'<period id="2"', b'<other id="2"'),
+        ("statsperform json", b", " + json.dumps(MA_PERIODS[1]).encode(), b""),
+    ],
+    ids=["opta", "statsperform xml", "statsperform json"],
+)
+def test_lineups_file_from_before_the_second_half_is_refused(sample_name, second_half, replacement):
+    content = get_files(sample_name)["lineupsFile"].replace(second_half, replacement)
+
+    with pytest.raises(InvalidImportError, match="eventsFile has period 2, but lineupsFile does not"):
         parse_sample(sample_name, lineupsFile=content)
 
 

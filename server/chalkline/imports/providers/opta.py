@@ -8,7 +8,14 @@ from kloppy import opta
 
 from chalkline.imports.documents import parse_xml
 from chalkline.imports.errors import InvalidImportError
-from chalkline.imports.providers.source import MatchHeader, ProviderMatch, require_same_match
+from chalkline.imports.providers.source import (
+    PERIOD_START_TYPE_ID,
+    MatchHeader,
+    ProviderMatch,
+    require_periods,
+    require_same_match,
+)
+from chalkline.matches.lifecycle import SHOOTOUT_PERIOD
 
 
 def load_opta_match(events_content: bytes, lineups_content: bytes) -> ProviderMatch:
@@ -23,8 +30,19 @@ def load_opta_match(events_content: bytes, lineups_content: bytes) -> ProviderMa
 
     header = _read_header(document)
     require_same_match(game.attrib["id"], header.match_id)
+    period_starts = game.findall(f"Event[@type_id='{PERIOD_START_TYPE_ID}']")
+    started_periods = {int(event.attrib["period_id"]) for event in period_starts}
+    if SHOOTOUT_PERIOD in started_periods:
+        _mark_shootout(document)
     dataset = opta.load(f7_data=BytesIO(tostring(f7)), f24_data=BytesIO(tostring(f24)), coordinates="opta")
+    require_periods(started_periods, dataset)
     return ProviderMatch(header, dataset)
+
+
+def _mark_shootout(document: Element) -> None:
+    """kloppy reads a shoot-out only if the first Result has this type, which a match in play has not yet."""
+    for match_info in document.findall("MatchData/MatchInfo"):
+        match_info.insert(0, Element("Result", Type="PenaltyShootout"))
 
 
 def _read_header(document: Element) -> MatchHeader:

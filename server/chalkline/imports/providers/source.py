@@ -5,6 +5,9 @@ from kloppy.domain import EventDataset
 
 from chalkline.imports.errors import InvalidImportError
 
+# The type of the event that opens a period, in Opta and Stats Perform files.
+PERIOD_START_TYPE_ID = 32
+
 
 @dataclass(frozen=True)
 class MatchHeader:
@@ -36,4 +39,12 @@ def require_same_match(events_match_id: str, lineups_match_id: str) -> None:
     if events_match_id != lineups_match_id:
         raise InvalidImportError(
             f"eventsFile is of match {events_match_id!r}, but lineupsFile is of match {lineups_match_id!r}"
+        )
+
+
+def require_periods(started_periods: set[int], dataset: EventDataset) -> None:
+    """kloppy silently drops the events of a period that the lineups file does not list."""
+    if missing_periods := started_periods - {period.id for period in dataset.metadata.periods}:
+        raise InvalidImportError(
+            f"eventsFile has period {min(missing_periods)}, but lineupsFile does not. Upload a newer lineupsFile."
         )

@@ -10,9 +10,17 @@ from kloppy import statsperform
 
 from chalkline.imports.documents import parse_json, parse_xml
 from chalkline.imports.errors import InvalidImportError
-from chalkline.imports.providers.source import MatchHeader, ProviderMatch, require_same_match
+from chalkline.imports.providers.source import (
+    PERIOD_START_TYPE_ID,
+    MatchHeader,
+    ProviderMatch,
+    require_periods,
+    require_same_match,
+)
 
 Document = Element | dict[str, Any]
+
+EVENT_NUMBER_TYPES = {"id": int, "typeId": int, "periodId": int, "outcome": int, "x": float, "y": float}
 
 
 def load_statsperform_match(events_content: bytes, lineups_content: bytes) -> ProviderMatch:
@@ -31,6 +39,7 @@ def load_statsperform_match(events_content: bytes, lineups_content: bytes) -> Pr
     dataset = statsperform.load_event(
         ma1_data=_serialize_document(ma1), ma3_data=_serialize_document(ma3), coordinates="opta"
     )
+    require_periods(_find_started_periods(ma3), dataset)
     return ProviderMatch(header, dataset)
 
 
@@ -41,7 +50,18 @@ def _parse_document(content: bytes, field_name: str) -> Document:
     document = parse_json(content, field_name)
     if not isinstance(document, dict):
         raise InvalidImportError(f"{field_name} is not a Stats Perform file: it is not an object")
+    _convert_numbers(document.get("liveData", {}))
     return document
+
+
+def _convert_numbers(live_data: dict[str, Any]) -> None:
+    """kloppy compares these values with numbers, so it would silently drop an event that has them as strings."""
+    for period in live_data.get("matchDetails", {}).get("period", []):
+        period["id"] = int(period["id"])
+    for event in live_data.get("event", []):
+        event.update({key: convert(event[key]) for key, convert in EVENT_NUMBER_TYPES.items() if key in event})
+        for qualifier in event.setdefault("qualifier", []):
+            qualifier["qualifierId"] = int(qualifier["qualifierId"])
 
 
 def _serialize_document(document: Document) -> BytesIO:
@@ -62,6 +82,14 @@ def _has_period_in_play(ma1: Document) -> bool:
         return any("end" not in period.attrib for period in ma1.findall("liveData/matchDetails/periods/period"))
     periods = ma1["liveData"]["matchDetails"]["period"]
     return any("end" not in period and "suspension" not in period for period in periods)
+
+
+def _find_started_periods(ma3: Document) -> set[int]:
+    if isinstance(ma3, Element):
+        events = [event.attrib for event in ma3.findall("liveData/events/event")]
+    else:
+        events = ma3["liveData"]["event"]
+    return {int(event["periodId"]) for event in events if int(event["typeId"]) == PERIOD_START_TYPE_ID}
 
 
 def _read_header(document: Document) -> MatchHeader:
