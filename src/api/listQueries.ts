@@ -1,8 +1,9 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 import {
   cachedQueryOptions,
   getPollIntervalMs,
+  SERVER_QUERY_KEY,
   toCacheKey,
   type DataSource,
   type Snapshot,
@@ -137,4 +138,23 @@ export function preMatchQueryOptions(source: DataSource, matchId: string): UseQu
     }),
     staleTime: CALENDAR_STALE_MS,
   };
+}
+
+/** Copies a new score or status of an open match into the lists that show it, ahead of their next poll. */
+export function updateListedMatch(client: QueryClient, { delaySeconds }: DataSource, match: Match): void {
+  const isOutdated = (listed: Match): boolean =>
+    listed.id === match.id &&
+    Date.parse(listed.updatedAt) < Date.parse(match.updatedAt) &&
+    (['status', 'homeScore', 'awayScore'] as const).some((field) => listed[field] !== match[field]);
+
+  for (const list of ['live', 'fixtures', 'matches']) {
+    const lists = client.getQueriesData<Match[]>({ queryKey: [SERVER_QUERY_KEY, delaySeconds, list] });
+    for (const [queryKey, matches] of lists) {
+      if (!matches?.some(isOutdated)) continue;
+      const updatedMatches = matches.map((listed) => (isOutdated(listed) ? match : listed));
+      client.setQueryData(queryKey, updatedMatches, {
+        updatedAt: client.getQueryState(queryKey)?.dataUpdatedAt,
+      });
+    }
+  }
 }

@@ -9,6 +9,7 @@ import {
 
 import { createSnapshot, getPollIntervalMs, type DataSource } from './cachedQuery';
 import type { MatchUpdate } from './generated';
+import { updateListedMatch } from './listQueries';
 import { matchQueryOptions, writeMatchSnapshot } from './matchQuery';
 import { hasOutdatedLineups, mergeUpdate, type MatchRecord } from './matchRecord';
 import { openMatchSocket } from './matchSocket';
@@ -45,9 +46,14 @@ class LiveMatch {
       refetchInterval: (query) => this.shouldPoll() && getPollIntervalMs(query, MATCH_POLL_INTERVAL_MS),
     };
     this.observer = new QueryObserver(client, this.options);
-    this.unsubscribers = [this.observer, focusManager, onlineManager].map((subscribable) =>
-      subscribable.subscribe(() => this.reconcileSocket()),
-    );
+    this.unsubscribers = [
+      focusManager.subscribe(() => this.reconcileSocket()),
+      onlineManager.subscribe(() => this.reconcileSocket()),
+      this.observer.subscribe(({ data }) => {
+        this.reconcileSocket();
+        if (data) updateListedMatch(client, source, data.match);
+      }),
+    ];
     this.reconcileSocket();
   }
 

@@ -10,14 +10,16 @@ import { useMatch } from './useMatch';
 /** Holds a match live, and shows an alert for each goal scored while the app is open. */
 export function useGoalAlerts(matchId: string): void {
   const { notifier } = useServices();
-  const { data, dataUpdatedAt } = useMatch(matchId);
+  const { data, dataUpdatedAt, refetch } = useMatch(matchId);
   const watchRef = useRef<{ startedAt: number; previous?: Match }>({ startedAt: Infinity });
 
   useEffect(() => {
     const restartWatch = (): void => void (watchRef.current = { startedAt: Date.now() });
     restartWatch();
+    // The match may be open already, in which case its next change could be the goal itself.
+    void refetch({ cancelRefetch: false });
     return focusManager.subscribe(restartWatch);
-  }, []);
+  }, [refetch]);
 
   useEffect(() => {
     const watch = watchRef.current;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Match } from '@/api/generated';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -11,6 +11,7 @@ import { useFollowActions, type FollowedMatch } from '@/hooks/useFollowing';
 import { usePreference } from '@/hooks/usePreference';
 import { formatMatchTitle, hasStarted } from '@/utils/matchStatus';
 
+const MIN_WIDTH_WITH_ICONS = 360;
 const ALERTS = {
   kickoff: { icon: 'notifications-outline', field: 'notifyKickoff', preference: 'isKickoffAlertEnabled' },
   goal: { icon: 'football-outline', field: 'notifyGoals', preference: 'isGoalAlertEnabled' },
@@ -47,6 +48,8 @@ function AlertSwitch({
   const { icon, field, preference } = ALERTS[kind];
   const [isEnabledInSettings] = usePreference(preference);
   const { saveFollowedMatch } = useFollowActions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   const isOn = followedMatch[field];
   const title = t(`following.alertKinds.${kind}`);
   const warning = isOn && !isEnabledInSettings ? t('saved.matches.alertsOff') : undefined;
@@ -61,7 +64,7 @@ function AlertSwitch({
       onPress={() => void saveFollowedMatch({ ...followedMatch, [field]: !isOn })}
       style={styles.switch}
     >
-      <Icon name={icon} size={17} tone="secondaryText" />
+      {hasRoomForIcon && <Icon name={icon} size={17} tone="secondaryText" />}
       <View style={styles.labels}>
         <Text variant="captionMedium">{title}</Text>
         {warning && (
@@ -84,8 +87,8 @@ const useStyles = createStyles(({ colours }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: spacing.ms,
-    paddingRight: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.ms,
     paddingVertical: spacing.xs,
   },
   labels: { flex: 1 },

@@ -2,7 +2,7 @@ import type { Match } from '@/api/generated';
 import type { FollowedMatch } from '@/hooks/useFollowing';
 import { isInPlay } from '@/utils/matchStatus';
 
-const SECTIONS = ['live', 'upcoming', 'finished', 'unavailable'] as const;
+const SECTIONS = ['live', 'upcoming', 'finished', 'postponed', 'unavailable'] as const;
 
 type Section = (typeof SECTIONS)[number];
 
@@ -13,7 +13,7 @@ export type FollowedItem =
 function getSection(match: Match | undefined): Section {
   if (!match) return 'unavailable';
   if (isInPlay(match)) return 'live';
-  return match.status === 'finished' ? 'finished' : 'upcoming';
+  return match.status === 'finished' || match.status === 'postponed' ? match.status : 'upcoming';
 }
 
 /** Results run from the latest; every other section runs from the earliest kick-off. */
