@@ -15,7 +15,7 @@ import type { Services } from '@/services/types';
 void preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactElement | null {
-  const isReady = useStartup();
+  const isReady = useStartup(services.orientation);
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>

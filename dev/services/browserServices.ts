@@ -3,6 +3,7 @@ import type { PlatformServices } from '@/services/types';
 import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserMedia } from './browserMedia';
 import { createBrowserNotifier } from './browserNotifier';
+import { browserOrientation } from './browserOrientation';
 
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices(): PlatformServices {
@@ -10,5 +11,6 @@ export function createBrowserServices(): PlatformServices {
     fileStore: createBrowserFileStore(),
     media: createBrowserMedia(),
     notifier: createBrowserNotifier(),
+    orientation: browserOrientation,
   };
 }

@@ -1,5 +1,6 @@
 import { onlineManager, type UseQueryOptions } from '@tanstack/react-query';
 
+import { foldText } from '@/utils/foldText';
 import { hasStarted } from '@/utils/matchStatus';
 
 import { getHoldBackMs, SERVER_QUERY_KEY, type DataSource, type Snapshot } from './cachedQuery';
@@ -7,12 +8,6 @@ import { sendRequest } from './connection';
 import { searchMatches, type MatchDetail, type MatchSearchResult } from './generated';
 
 const MAX_RESULT_COUNT = 30;
-
-const foldText = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 /** The offline counterpart of the server's search, over the matches stored on the device. */
 export function searchStoredMatches(details: MatchDetail[], searchText: string): MatchSearchResult[] {

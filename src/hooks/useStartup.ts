@@ -8,6 +8,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
+import type { Orientation } from '@/services/orientation';
 import { useEntitlementStore } from '@/storage/entitlement';
 import { usePreferencesStore } from '@/storage/preferences';
 
@@ -22,14 +23,15 @@ const FONT_FILES = {
 };
 
 /** Loads what the first screen needs, and returns whether that has ended. A failed part keeps its default. */
-export function useStartup(): boolean {
+export function useStartup(orientation: Orientation): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     void Promise.allSettled([
       loadAsync(FONT_FILES),
+      orientation.applyDefault(),
       usePreferencesStore.persist.rehydrate(),
       useEntitlementStore.persist.rehydrate(),
     ]).then(() => setIsReady(true));
-  }, []);
+  }, [orientation]);
   return isReady;
 }

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { PlayerDetailScreen } from '@/screens/players/detail/PlayerDetailScreen';
+import { SavedComparisonScreen } from '@/screens/compare/saved/SavedComparisonScreen';
+import { SecondScreen } from '@/screens/secondScreen/SecondScreen';
 import { ShareScreen } from '@/screens/share/ShareScreen';
 import { PitchZoomScreen } from '@/screens/chalkboard/zoom/PitchZoomScreen';
 import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
@@ -25,6 +27,16 @@ export function RootStack(): ReactElement {
       {/* A swipe back starts at the screen's edge only, since a sideways drag selects a period. */}
       <Stack.Screen name="Match" component={MatchScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
+      <Stack.Screen
+        name="SavedComparison"
+        component={SavedComparisonScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="SecondScreen"
+        component={SecondScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
     </Stack.Navigator>
   );

@@ -37,6 +37,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Match: matchPaths,
       PlayerDetail: 'matches/:matchId/players/:playerId',
       SecondScreen: 'matches/:matchId/second-screen',
+      SavedComparison: 'comparisons/:comparisonId',
       Subscribe: 'subscribe',
       Feedback: 'feedback',
     },

@@ -42,6 +42,8 @@ export type RootStackParamList = {
 
   PitchZoom: { matchId: string; filter: EventFilter; range: MinuteRange; selectedEventId?: string };
 
+  SavedComparison: { comparisonId: string };
+
   SecondScreen: { matchId: string };
 
   Share: { subject: ShareSubject };

@@ -2,6 +2,7 @@ import type { Billing } from './billing';
 import type { FileStore } from './fileStore';
 import type { MediaServices } from './media';
 import type { Notifier } from './notifier';
+import type { Orientation } from './orientation';
 
 /** Everything that the app needs from the device or the store. The entry point supplies it. */
 export interface Services {
@@ -11,6 +12,7 @@ export interface Services {
   fileStore: FileStore;
   media: MediaServices;
   notifier: Notifier;
+  orientation: Orientation;
 }
 
 export type PlatformServices = Omit<Services, 'serverUrl' | 'billing'>;

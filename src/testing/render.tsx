@@ -46,6 +46,7 @@ export function createWrapper({ tier = 'free', services }: RenderOptions = {}) {
     fileStore: createMemoryFileStore(),
     media: createFakeMedia(),
     notifier: createFakeNotifier(),
+    orientation: { lockLandscape: async () => {}, applyDefault: async () => {} },
     ...services,
   };
   return function Wrapper({ children }: { children: ReactNode }) {

@@ -1,62 +1,67 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
+import { i18n } from '@/i18n';
 import { formatMinuteLabel, isPenalty, type AnalyzedEvent } from '@/stats';
 import { getSurname } from '@/utils/names';
 
 import { Icon, Text } from '../ui';
 
-interface ScorersProps {
-  data: MatchData;
-  isLarge?: boolean;
+function formatGoal(event: AnalyzedEvent): string {
+  const minute = formatMinuteLabel(event);
+  if (event.isOwnGoal) return i18n.t('hub.scorers.ownGoal', { minute });
+  return isPenalty(event) ? i18n.t('hub.scorers.penalty', { minute }) : minute;
+}
+
+/** The players whose goals count for `teamId`, each with their minutes: "12', 38' (pen)". */
+export function listScorers(
+  data: MatchData,
+  teamId: string,
+): { key: string; name: string; minutes: string }[] {
+  const events = data.analysis.goals.filter((goal) => goal.teamId === teamId).map((goal) => goal.event);
+  return [...new Set(events.map((event) => event.playerId))].map((playerId) => {
+    const player = data.playersById.get(playerId ?? '');
+    return {
+      key: String(playerId),
+      name: player ? getSurname(player.name) : i18n.t('hub.scorers.unknown'),
+      minutes: events
+        .filter((event) => event.playerId === playerId)
+        .map(formatGoal)
+        .join(', '),
+    };
+  });
 }
 
 /** Each team's scorers, a line per player, on either side of a ball. */
-export function Scorers({ data, isLarge = false }: ScorersProps): ReactElement | null {
+export function Scorers({ data }: { data: MatchData }): ReactElement | null {
   if (data.analysis.goals.length === 0) return null;
   return (
     <View style={styles.row}>
-      <TeamScorers data={data} isLarge={isLarge} teamId={data.match.homeTeamId} align="right" />
-      <Icon name="football" size={isLarge ? 22 : 14} tone="tintedText" />
-      <TeamScorers data={data} isLarge={isLarge} teamId={data.match.awayTeamId} align="left" />
+      <TeamScorers data={data} teamId={data.match.homeTeamId} align="right" />
+      <Icon name="football" size={14} tone="tintedText" />
+      <TeamScorers data={data} teamId={data.match.awayTeamId} align="left" />
     </View>
   );
 }
 
-interface TeamScorersProps extends ScorersProps {
+function TeamScorers({
+  data,
+  teamId,
+  align,
+}: {
+  data: MatchData;
   teamId: string;
   align: 'left' | 'right';
-}
-
-function TeamScorers({ data, isLarge, teamId, align }: TeamScorersProps): ReactElement {
-  const { t } = useTranslation();
-  const variant = isLarge ? 'subheading' : 'small';
-  const events = data.analysis.goals.filter((goal) => goal.teamId === teamId).map((goal) => goal.event);
-  const scorerIds = [...new Set(events.map((event) => event.playerId))];
-
-  const formatGoal = (event: AnalyzedEvent): string => {
-    const minute = formatMinuteLabel(event);
-    if (event.isOwnGoal) return t('hub.scorers.ownGoal', { minute });
-    return isPenalty(event) ? t('hub.scorers.penalty', { minute }) : minute;
-  };
-
+}): ReactElement {
   return (
     <View style={styles.column}>
-      {scorerIds.map((playerId) => {
-        const player = data.playersById.get(playerId ?? '');
-        const minutes = events.filter((event) => event.playerId === playerId).map(formatGoal);
-        return (
-          <Text key={playerId} variant={variant} tone="tintedText" align={align}>
-            <Text variant={isLarge ? variant : 'smallStrong'}>
-              {player ? getSurname(player.name) : t('hub.scorers.unknown')}
-            </Text>{' '}
-            {minutes.join(', ')}
-          </Text>
-        );
-      })}
+      {listScorers(data, teamId).map(({ key, name, minutes }) => (
+        <Text key={key} variant="small" tone="tintedText" align={align}>
+          <Text variant="smallStrong">{name}</Text> {minutes}
+        </Text>
+      ))}
     </View>
   );
 }

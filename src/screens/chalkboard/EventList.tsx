@@ -11,7 +11,7 @@ import { selectEvents, type AnalyzedEvent, type MinuteRange } from '@/stats';
 import { EventRow } from './EventRow';
 import { NoEvents } from './NoEvents';
 import type { FilterProps, SelectionProps } from './types';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 /** The list waits for a dragged handle to rest, which leaves each frame of the drag to the pitch. */
 const RANGE_DEBOUNCE_MS = 250;

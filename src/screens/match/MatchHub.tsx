@@ -8,6 +8,7 @@ import type { HubTabParamList } from '@/navigation/types';
 
 import { BuildUpsTab } from '../buildUps/BuildUpsTab';
 import { ChalkboardTab } from '../chalkboard/ChalkboardTab';
+import { CompareTab } from '../compare/CompareTab';
 import { PlayersTab } from '../players/PlayersTab';
 import { HubHeader } from './header/HubHeader';
 import { HubMatchContext, ScoreboardLayoutContext } from './HubContext';
@@ -44,7 +45,7 @@ export function MatchHub({ data, updatedAt }: MatchHubProps): ReactElement {
 
             {hasFullCoverage && <Tabs.Screen name="Chalkboard" component={ChalkboardTab} />}
 
-            {/* Compare */}
+            <Tabs.Screen name="Compare" component={CompareTab} />
 
             <Tabs.Screen name="Players" component={PlayersTab} />
 

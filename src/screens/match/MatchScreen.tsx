@@ -1,8 +1,10 @@
 import { isAxiosError } from 'axios';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, Screen, ScreenHeader } from '@/components/ui';
+import { useGoalListener } from '@/hooks/useGoalListener';
 import { useMatch } from '@/hooks/useMatch';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -10,7 +12,6 @@ import { PreMatch } from '../preMatch/PreMatch';
 import { HubSkeleton } from './HubSkeleton';
 import { MatchHub } from './MatchHub';
 import { PostponedMatch } from './PostponedMatch';
-import { useGoalHaptic } from './useGoalHaptic';
 import { usePeriodReset } from './usePeriodReset';
 
 const NOT_FOUND_STATUS = 404;
@@ -20,7 +21,7 @@ export function MatchScreen({ route, navigation }: RootScreenProps<'Match'>): Re
   const { matchId } = route.params;
   const query = useMatch(matchId);
   const { data, error } = query;
-  useGoalHaptic(data?.match);
+  useGoalListener(data?.match, () => void notificationAsync(NotificationFeedbackType.Success));
   usePeriodReset(matchId);
 
   if (data?.match.status === 'scheduled') return <PreMatch match={data.match} />;

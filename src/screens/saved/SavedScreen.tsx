@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import { LargeTitle, Screen, SegmentedControl, type Segment } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { useFollowedMatches } from '@/hooks/useFollowing';
+import { useSavedComparisons } from '@/hooks/useSavedComparisons';
 
+import { SavedComparisonList } from '../compare/saved/SavedComparisonList';
 import { CountBadge } from './CountBadge';
 import { FollowedMatchList } from './FollowedMatchList';
 
@@ -15,6 +17,7 @@ export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
   const [selectedTab, setSelectedTab] = useState<SavedTab>('matches');
   const followedCount = useFollowedMatches().data?.length ?? 0;
+  const comparisonCount = useSavedComparisons().data?.length ?? 0;
 
   function buildSegment(tab: SavedTab, count: number): Segment<SavedTab> {
     const label = t(`saved.tabs.${tab}`);
@@ -30,12 +33,12 @@ export function SavedScreen(): ReactElement {
     <Screen>
       <LargeTitle title={t('saved.title')} />
       <SegmentedControl
-        segments={[buildSegment('matches', followedCount)]}
+        segments={[buildSegment('matches', followedCount), buildSegment('comparisons', comparisonCount)]}
         value={selectedTab}
         onChange={setSelectedTab}
         style={styles.tabs}
       />
-      {selectedTab === 'matches' && <FollowedMatchList />}
+      {selectedTab === 'matches' ? <FollowedMatchList /> : <SavedComparisonList />}
     </Screen>
   );
 }

@@ -7,7 +7,8 @@ import { Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { MatchColours } from '@/hooks/useMatchColours';
 
-import { getStatFormatter, type MatchStats, type StatName } from './teamStats';
+import { getStatFormatter } from '@/utils/formatStat';
+import { type MatchStats, type StatName } from '@/utils/teamStats';
 
 export function HalvesHeading({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();

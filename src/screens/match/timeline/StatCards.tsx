@@ -11,7 +11,8 @@ import { RANGE_PRESETS } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
 
 import { HalvesHeading, HalvesStatRow } from './HalvesStatRow';
-import { getMatchStats, getStatFormatter, STAT_GROUPS, type StatGroup } from './teamStats';
+import { getStatFormatter } from '@/utils/formatStat';
+import { getMatchStats, STAT_GROUPS, type StatGroup } from '@/utils/teamStats';
 
 interface StatsProps {
   data: MatchData;

@@ -1,6 +1,6 @@
 import type { MatchData } from '@/hooks/useMatch';
 import { aggregateRange, getTeamFigures, type Figures, type MinuteRange } from '@/stats';
-import { getPossessionPercentages } from '@/utils/possession';
+import { getPossessionPercentages } from './possession';
 
 export const STAT_GROUPS = {
   key: ['possession', 'expectedGoals', 'shotOnTargetCount', 'passAccuracy'],
@@ -28,12 +28,4 @@ export function getMatchStats({ analysis, possession }: MatchData, range: Minute
     home: { ...getTeamFigures(aggregate, analysis.homeTeamId), possession: shares?.home ?? null },
     away: { ...getTeamFigures(aggregate, analysis.awayTeamId), possession: shares?.away ?? null },
   };
-}
-
-const formatPercentage = (value: number): string => `${value}%`;
-const formatDecimal = (value: number): string => value.toFixed(2);
-
-export function getStatFormatter(name: StatName): (value: number) => string {
-  if (name === 'possession' || name === 'passAccuracy') return formatPercentage;
-  return name === 'expectedGoals' ? formatDecimal : String;
 }

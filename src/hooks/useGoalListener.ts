@@ -1,0 +1,18 @@
+import { useEffect, useRef } from 'react';
+
+import type { Match } from '@/api/generated';
+
+import { useLatestCallback } from './useLatestCallback';
+
+/** Calls `onGoal` with the scoring team's id when the score of a match in play goes up while it is open. */
+export function useGoalListener(match: Match | undefined, onGoal: (teamId: string) => void): void {
+  const previousMatchRef = useRef(match);
+  const handleGoal = useLatestCallback(onGoal);
+  useEffect(() => {
+    const previous = previousMatchRef.current;
+    previousMatchRef.current = match;
+    if (!match || previous?.id !== match.id || previous.status === 'finished') return;
+    if (match.homeScore > previous.homeScore) handleGoal(match.homeTeamId);
+    else if (match.awayScore > previous.awayScore) handleGoal(match.awayTeamId);
+  }, [match, handleGoal]);
+}

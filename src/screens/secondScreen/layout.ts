@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+
+/** The window sizes, in points, at which the scale is 1. */
+const LANDSCAPE_REFERENCE = { width: 1180, height: 820 };
+const PORTRAIT_REFERENCE = { width: 820, height: 1300 };
+
+interface Layout {
+  /** Multiplies every size, so that a panel fills the window without scrolling. */
+  scale: number;
+  isPortrait: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  const isPortrait = height > width;
+  const reference = isPortrait ? PORTRAIT_REFERENCE : LANDSCAPE_REFERENCE;
+  return { scale: Math.min(width / reference.width, height / reference.height), isPortrait };
+}
