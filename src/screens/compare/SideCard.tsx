@@ -31,7 +31,7 @@ export function SideCard({ subject, categories, range, hubMatchId, onChoose }: S
   const { match, analysis } = subject.data;
   const filter = buildFilter(subject, categories);
   const events = selectEvents(analysis, filter, range);
-  const context = joinDetails(
+  const details = joinDetails(
     match.id === hubMatchId
       ? [subject.player && abbreviateName(subject.team.shortName), t('compare.thisMatch')]
       : [
@@ -42,7 +42,7 @@ export function SideCard({ subject, categories, range, hubMatchId, onChoose }: S
   return (
     <Card style={styles.card}>
       <Touchable
-        label={t('compare.change', { name: subject.name, context })}
+        label={t('compare.change', { name: subject.name, details })}
         pressEffect="highlight"
         onPress={onChoose}
         style={styles.header}
@@ -53,7 +53,7 @@ export function SideCard({ subject, categories, range, hubMatchId, onChoose }: S
             {subject.name}
           </Text>
           <Text variant="small" tone="secondaryText" numberOfLines={1}>
-            {context}
+            {details}
           </Text>
         </View>
         <Icon name="chevron-down" size={15} tone="secondaryText" />

@@ -1,10 +1,8 @@
 import { isAxiosError } from 'axios';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, Screen, ScreenHeader } from '@/components/ui';
-import { useGoalListener } from '@/hooks/useGoalListener';
 import { useMatch } from '@/hooks/useMatch';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -12,6 +10,7 @@ import { PreMatch } from '../preMatch/PreMatch';
 import { HubSkeleton } from './HubSkeleton';
 import { MatchHub } from './MatchHub';
 import { PostponedMatch } from './PostponedMatch';
+import { useGoalHaptic } from './useGoalHaptic';
 import { usePeriodReset } from './usePeriodReset';
 
 const NOT_FOUND_STATUS = 404;
@@ -21,7 +20,7 @@ export function MatchScreen({ route, navigation }: RootScreenProps<'Match'>): Re
   const { matchId } = route.params;
   const query = useMatch(matchId);
   const { data, error } = query;
-  useGoalListener(data?.match, () => void notificationAsync(NotificationFeedbackType.Success));
+  useGoalHaptic(data?.match);
   usePeriodReset(matchId);
 
   if (data?.match.status === 'scheduled') return <PreMatch match={data.match} />;

@@ -1,0 +1,35 @@
+import { FULL_ACCESS, NETWORK_ERROR } from '../support/fixtures';
+import { expect, scene } from '../support/scene';
+
+scene.use({ storeAccount: FULL_ACCESS });
+
+for (const matchId of ['showcase-live', 'halftime', 'shootout', 'basic-live', 'long-names']) {
+  scene(`score of ${matchId}`, async ({ page }) => {
+    await page.goto(`/matches/${matchId}/second-screen`);
+    await expect(page.getByTestId('panel-score')).toBeVisible();
+  });
+}
+
+for (const panel of ['Timeline', 'Shots', 'Possession', 'Top player']) {
+  scene(panel.toLowerCase(), async ({ page }) => {
+    await page.goto('/matches/showcase-live/second-screen');
+    await page.getByRole('tab', { name: panel }).click();
+    await page.getByRole('button', { name: 'Play', exact: true }).click();
+  });
+}
+
+scene('goal', async ({ page, feed }) => {
+  const match = await feed.createMatch({ status: 'live' });
+  await page.goto(`/matches/${match.id}/second-screen`);
+  await expect(page.getByTestId('panel-score')).toBeVisible();
+  await match.deliverGoal({ side: 'home', minute: 30 });
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+scene('offline', async ({ page, context, allowConsoleMessage }) => {
+  allowConsoleMessage(NETWORK_ERROR);
+  await page.goto('/matches/showcase-live/second-screen');
+  await page.getByRole('tab', { name: 'Shots' }).click();
+  await context.setOffline(true);
+  await expect(page.getByText(/Offline – last updated/).last()).toBeVisible();
+});

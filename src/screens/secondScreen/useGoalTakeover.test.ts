@@ -1,0 +1,31 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { buildMatch } from '@/testing/builders';
+
+import { useGoalTakeover } from './useGoalTakeover';
+
+const buildLiveMatch = (homeScore: number, awayScore: number) =>
+  buildMatch({ status: 'live', homeScore, awayScore });
+
+test('a goal scored before the screen opened does not take it over', () => {
+  const { result } = renderHook(useGoalTakeover, { initialProps: buildLiveMatch(1, 0) });
+
+  expect(result.current).toBeUndefined();
+});
+
+test('a new goal names the team that scored', () => {
+  const { result, rerender } = renderHook(useGoalTakeover, { initialProps: buildLiveMatch(1, 0) });
+
+  rerender(buildLiveMatch(1, 1));
+
+  expect(result.current).toBe('away');
+});
+
+test('a goal that is ruled out ends its takeover', () => {
+  const { result, rerender } = renderHook(useGoalTakeover, { initialProps: buildLiveMatch(0, 0) });
+  rerender(buildLiveMatch(1, 0));
+
+  rerender(buildLiveMatch(0, 0));
+
+  expect(result.current).toBeUndefined();
+});
