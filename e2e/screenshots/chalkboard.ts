@@ -31,7 +31,10 @@ scene.describe('subscriber', () => {
   });
 
   scene('defending', async ({ page }) => {
-    await openChalkboard(page, 'showcase', { ...TEAM_PASSES, categories: ['tackles', 'interceptions', 'fouls'] });
+    await openChalkboard(page, 'showcase', {
+      ...TEAM_PASSES,
+      categories: ['tackles', 'interceptions', 'fouls'],
+    });
   });
 
   scene('heat grid cell', async ({ page }) => {
@@ -58,7 +61,11 @@ scene.describe('subscriber', () => {
   });
 
   scene('empty', async ({ page }) => {
-    await openChalkboard(page, 'showcase', { ...TEAM_PASSES, playerId: 'northbridge-1', categories: ['shots'] });
+    await openChalkboard(page, 'showcase', {
+      ...TEAM_PASSES,
+      playerId: 'northbridge-1',
+      categories: ['shots'],
+    });
   });
 
   scene('zoom', async ({ page }) => {

@@ -82,6 +82,7 @@ export const EventMarks = memo(function EventMarks({
         stroke={pitchColours.failure}
         {...hollowEdge}
       />
+      <MemoizedPath d={layers.shapes.success} fill={pitchColours.success} {...solidEdge} />
       <Arrows {...layers.goalArrows} outcome="success" opacity={1} lineWidth={1.3 * markScale} />
       <MemoizedPath
         d={layers.goalRings}
@@ -89,7 +90,7 @@ export const EventMarks = memo(function EventMarks({
         stroke={pitchColours.chalk}
         {...hollowEdge}
       />
-      <MemoizedPath d={layers.shapes.success} fill={pitchColours.success} {...solidEdge} />
+      <MemoizedPath d={layers.goalDiscs} fill={pitchColours.success} />
     </>
   );
 });

@@ -52,6 +52,7 @@ export interface MarkLayers {
   goalArrows: ArrowLayer;
   shapes: Record<EventOutcome, string>;
   goalRings: string;
+  goalDiscs: string;
 }
 
 function createArrowLayer(): ArrowLayer {
@@ -78,6 +79,7 @@ export function buildMarkLayers(
     goalArrows: createArrowLayer(),
     shapes: { success: '', fail: '', none: '' },
     goalRings: '',
+    goalDiscs: '',
   };
   for (const mark of marks) {
     const arrow = isCompact ? mark.compactArrow : mark.arrow;
@@ -87,9 +89,11 @@ export function buildMarkLayers(
       arrowLayer.heads += arrow.head;
       if (mark.kind === 'arrow' && !isCompact) arrowLayer.startDots += mark.shape;
     }
-    if (mark.kind !== 'arrow') layers.shapes[mark.outcome] += mark.shape;
     if (mark.event.type === 'goal') {
       layers.goalRings += buildCirclePath(mark.start, mark.radius + GOAL_RING_GAP * markScale);
+      layers.goalDiscs += mark.shape;
+    } else if (mark.kind !== 'arrow') {
+      layers.shapes[mark.outcome] += mark.shape;
     }
   }
   return layers;

@@ -1,7 +1,7 @@
 import type { EventOutcome } from '@/api/generated';
 import { getEndPoint, getEventCategory, getOutcome, type AnalyzedEvent, type EventCategory } from '@/stats';
 
-import { buildArrowPaths, buildShapePath, type ArrowPaths, type MarkShape } from './paths';
+import { buildArrowPaths, buildShapePath, moveToward, type ArrowPaths, type MarkShape } from './paths';
 import type { PitchProjection, Point } from './projection';
 import { separateDiscs } from './separateDiscs';
 
@@ -9,8 +9,8 @@ const POINT_RADIUS = 4;
 const ARROW_START_RADIUS = 1.7;
 const ARROWHEAD_LENGTH = 5.5;
 const COMPACT_ARROWHEAD_LENGTH = 3.4;
-/** Shots may overlap this much, which keeps a cluster close to its true position. */
-const SHOT_OVERLAP = 2;
+/** Overlapping shots are moved apart, but no further than this from where they were taken. */
+const MAX_SHOT_SHIFT_METRES = 1.5;
 /** A whole pitch shows fewer pixels per metre than the attacking end, so its shots are smaller. */
 const WHOLE_PITCH_SHOT_SCALE = 0.72;
 export const GOAL_RING_GAP = 2.6;
@@ -86,15 +86,19 @@ function isDrawnAsShot(event: AnalyzedEvent): boolean {
 
 /** A shot's position depends on its neighbours, so shots are laid out together. Only a goal has an arrow. */
 function layOutShots(shots: readonly AnalyzedEvent[], projection: PitchProjection): Map<AnalyzedEvent, Mark> {
-  const { project, markScale } = projection;
+  const { project, markScale, pixelsPerMetre } = projection;
   const discs = shots.map((event) => {
     const shotRadius = getShotRadius(event.expectedGoals, projection);
     const ringGap = event.type === 'goal' ? GOAL_RING_GAP * markScale : 0;
     return { ...project(event), radius: shotRadius + ringGap, shotRadius, event };
   });
-  const marks = separateDiscs(discs, projection, -SHOT_OVERLAP * markScale).map((disc): Mark => {
+  const marks = separateDiscs(discs, projection).map((disc): Mark => {
     const { event, shotRadius } = disc;
-    const start = { x: disc.x, y: disc.y };
+    const start = moveToward(
+      project(event),
+      { x: disc.x, y: disc.y },
+      MAX_SHOT_SHIFT_METRES * pixelsPerMetre,
+    );
     const endPoint = event.type === 'goal' ? getEndPoint(event) : null;
     const end = endPoint && project(endPoint);
     const arrow = end && buildArrowPaths(start, end, ARROWHEAD_LENGTH * markScale, disc.radius);
