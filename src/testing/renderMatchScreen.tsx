@@ -4,11 +4,10 @@ import type { ComponentType } from 'react';
 
 import type { Match, MatchEvent, Player } from '@/api/generated';
 import { periodStore } from '@/context/period';
-import type { MatchData } from '@/hooks/useMatch';
 import { HubMatchContext } from '@/screens/match/HubContext';
 import type { Tier } from '@/services/billing';
 
-import { buildAnalysis, buildMatch } from './builders';
+import { buildMatchData } from './buildMatchData';
 import { renderWithProviders } from './render';
 
 const Stack = createNativeStackNavigator();
@@ -20,15 +19,6 @@ interface MatchScreenOptions {
   events?: MatchEvent[];
   params?: object;
   tier?: Tier;
-}
-
-export function buildMatchData({
-  match = buildMatch(),
-  players = [],
-  events = [],
-}: MatchScreenOptions): MatchData {
-  const playersById = new Map(players.map((player) => [player.id, player]));
-  return { match, players, playersById, possession: [], analysis: buildAnalysis(events, match) };
 }
 
 /** Gives every pitch a phone's width, since Jest runs no layout. */

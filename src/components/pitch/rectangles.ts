@@ -19,15 +19,19 @@ export function getOverlapArea(first: Rectangle, second: Rectangle): number {
   return Math.max(width, 0) * Math.max(height, 0);
 }
 
-/** Moves both rectangles equally along the axis of least overlap. Returns whether they moved. */
-function separatePair(first: Rectangle, second: Rectangle): boolean {
+/** Moves both rectangles equally along the line between their centres. Returns whether they moved. */
+function separatePair(first: Rectangle, second: Rectangle, fallbackAngle: number): boolean {
   const overlap = getOverlap(first, second);
   if (Math.min(overlap.width, overlap.height) < OVERLAP_TOLERANCE) return false;
-  const [axis, extent] =
-    overlap.width < overlap.height ? (['x', 'width'] as const) : (['y', 'height'] as const);
-  const direction = first[axis] + first[extent] / 2 <= second[axis] + second[extent] / 2 ? 1 : -1;
-  first[axis] -= (direction * overlap[extent]) / 2;
-  second[axis] += (direction * overlap[extent]) / 2;
+  const offsetX = second.x + second.width / 2 - (first.x + first.width / 2);
+  const offsetY = second.y + second.height / 2 - (first.y + first.height / 2);
+  const angle = offsetX === 0 && offsetY === 0 ? fallbackAngle : Math.atan2(offsetY, offsetX);
+  const [unitX, unitY] = [Math.cos(angle), Math.sin(angle)];
+  const distance = Math.min(overlap.width / Math.abs(unitX), overlap.height / Math.abs(unitY)) / 2;
+  first.x -= unitX * distance;
+  first.y -= unitY * distance;
+  second.x += unitX * distance;
+  second.y += unitY * distance;
   return true;
 }
 
@@ -41,7 +45,7 @@ export function separateRectangles<Item extends Rectangle>(
     let hasMoved = false;
     movedRectangles.forEach((rectangle, index) => {
       for (const earlierRectangle of movedRectangles.slice(0, index)) {
-        if (separatePair(earlierRectangle, rectangle)) hasMoved = true;
+        if (separatePair(earlierRectangle, rectangle, index)) hasMoved = true;
       }
     });
     for (const rectangle of movedRectangles) {

@@ -66,7 +66,7 @@ it('summarizes the influence view for screen readers', async () => {
 it('opens a player from the pitch', async () => {
   const { onNavigate } = await renderMatchScreen(PlayersTab, { players, events });
 
-  fireEvent.press(screen.getByRole('button', { name: /^B\. Birch$/ }));
+  fireEvent.press(screen.getByLabelText('B. Birch'));
 
   expect(onNavigate).toHaveBeenCalledWith('PlayerDetail', { matchId: MATCH_ID, playerId: 'birch' });
 });
@@ -100,7 +100,7 @@ it('shows the lineup without influence for basic coverage', async () => {
 });
 
 it('says when the lineups are not known', async () => {
-  await renderMatchScreen(PlayersTab);
+  await renderMatchScreen(PlayersTab, { players: [] });
 
   expect(screen.getByText('No lineups yet')).toBeVisible();
 });
