@@ -1,9 +1,8 @@
-import { domToBlob } from 'modern-screenshot';
-
 import type { ExportedFile, MediaServices } from '@/services/media';
 
 import { BrowserFiles } from './browserFiles';
 import { createBrowserVideoEncoder } from './browserVideoEncoder';
+import { captureElement } from './captureElement';
 
 const CAPTURE_URI = 'memory:///capture';
 const EXPORT_DIRECTORY_URI = 'memory:///exports/';
@@ -26,19 +25,11 @@ export function createBrowserMedia(): MediaServices {
 
   return {
     viewCapture: {
-      // view-shot's own web capture uses html2canvas, which loses the fonts of SVG text.
       async captureView(view, format) {
-        const element = view as unknown as HTMLElement;
-        const { width, height } = getComputedStyle(element);
-        const image = await domToBlob(element, {
-          type: MIME_TYPES[format],
-          quality: 0.95,
-          // Half a pixel more, as the library rounds the scaled size down.
-          width: parseFloat(width) + 0.5 / devicePixelRatio,
-          height: parseFloat(height) + 0.5 / devicePixelRatio,
-          scale: devicePixelRatio,
-        });
-        files.write(CAPTURE_URI, image);
+        const canvas = await captureElement(view as unknown as HTMLElement);
+        // toBlob() would wait for idle time, of which there is none while a video renders.
+        const response = await fetch(canvas.toDataURL(MIME_TYPES[format]));
+        files.write(CAPTURE_URI, await response.blob());
         return CAPTURE_URI;
       },
       releaseCapture: (imageUri) => files.deleteByPrefix(imageUri),

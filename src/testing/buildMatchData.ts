@@ -9,7 +9,11 @@ interface MatchDataOptions {
   match?: Match;
 }
 
-export function buildMatchData({ events = [], players = [buildPlayer()], match = buildMatch() }: MatchDataOptions = {}): MatchData {
+export function buildMatchData({
+  events = [],
+  players = [buildPlayer()],
+  match = buildMatch(),
+}: MatchDataOptions = {}): MatchData {
   return {
     match,
     players,

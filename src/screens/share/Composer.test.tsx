@@ -15,14 +15,21 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const IMAGE = { uri: 'file:///exports/chalkline-harbour-passes.png', mimeType: 'image/png' };
 const scene = buildChalkboardScene(
-  { kind: 'chalkboard', matchId: MATCH_ID, range: FULL_MATCH_RANGE, filter: { teamId: 'home', categories: ['passes'] } },
+  {
+    kind: 'chalkboard',
+    matchId: MATCH_ID,
+    range: FULL_MATCH_RANGE,
+    filter: { teamId: 'home', categories: ['passes'] },
+  },
   buildMatchData({ events: buildEvents(2) }),
 )!;
 
 function renderComposer() {
   const media = createFakeMedia();
   renderWithProviders(<Composer scene={scene} />, { tier: 'full', services: { media } });
-  fireEvent(screen.getByLabelText(scene.text), 'layout', { nativeEvent: { layout: { width: 358, height: 358 } } });
+  fireEvent(screen.getByLabelText(scene.text), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 358 } },
+  });
   return media;
 }
 

@@ -42,19 +42,20 @@ export function FigureRow({ figures }: { figures: CardFigure[] }): ReactElement 
       <View style={[styles.row, styles.grid]}>
         {figures.map((figure, index) => (
           <View key={index} style={[styles.row, styles.cell, { gap: 3 * unit }]}>
-            <FigureValue figure={figure} size={12} />
-            <FigureLabel figure={figure} size={7.5} />
+            <View style={[styles.end, { minWidth: 16 * unit }]}>
+              <FigureValue figure={figure} size={12} />
+            </View>
+            <FigureLabel figure={figure} size={7} />
           </View>
         ))}
       </View>
     );
   }
+  // Columns share the spare width, so that a growing number seldom moves its neighbours.
   return (
-    <View
-      style={[styles.row, styles.grow, { gap: (figures.length < MAX_LARGE_FIGURE_COUNT ? 16 : 10) * unit }]}
-    >
+    <View style={[styles.row, styles.grow, { gap: 8 * unit, paddingRight: 4 * unit }]}>
       {figures.map((figure, index) => (
-        <View key={index} style={[styles.shrink, { minWidth: 30 * unit }]}>
+        <View key={index} style={[styles.column, { minWidth: 30 * unit, maxWidth: 84 * unit }]}>
           <FigureValue figure={figure} size={27} />
           <FigureLabel figure={figure} size={9} />
         </View>
@@ -90,7 +91,9 @@ export function FigureColumn({ figures, height }: { figures: CardFigure[]; heigh
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
   grow: { flex: 1 },
+  column: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   grid: { flex: 1, flexWrap: 'wrap', alignContent: 'center' },
   cell: { width: `${Math.floor(100 / GRID_COLUMN_COUNT)}%` },

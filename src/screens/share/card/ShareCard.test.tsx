@@ -21,13 +21,19 @@ const data = buildMatchData({
 });
 const wholeMatch = { matchId: MATCH_ID, range: FULL_MATCH_RANGE };
 const home = { matchId: MATCH_ID, teamId: 'home' };
-const chalkboard: ShareSubject = { ...wholeMatch, kind: 'chalkboard', filter: { teamId: 'home', categories: ['passes'] } };
+const chalkboard: ShareSubject = {
+  ...wholeMatch,
+  kind: 'chalkboard',
+  filter: { teamId: 'home', categories: ['passes'] },
+};
 
 function createCard(subject: ShareSubject, hasCredit = true) {
   const scene = buildScene(subject, [data, data])!;
   const size = { width: 360, height: 360 };
   return function drawFrame(frameIndex: number) {
-    return <ShareCard scene={scene} progress={getFrameProgress(frameIndex)} size={size} hasCredit={hasCredit} />;
+    return (
+      <ShareCard scene={scene} progress={getFrameProgress(frameIndex)} size={size} hasCredit={hasCredit} />
+    );
   };
 }
 
@@ -36,7 +42,13 @@ const getTree = () => JSON.stringify(screen.toJSON());
 describe.each<ShareSubject>([
   chalkboard,
   { kind: 'halves', matchId: MATCH_ID, filter: chalkboard.filter },
-  { kind: 'comparison', left: home, right: { ...home, playerId: 'home-9' }, categories: ['passes'], range: FULL_MATCH_RANGE },
+  {
+    kind: 'comparison',
+    left: home,
+    right: { ...home, playerId: 'home-9' },
+    categories: ['passes'],
+    range: FULL_MATCH_RANGE,
+  },
   { ...wholeMatch, kind: 'player', playerId: 'home-9' },
   { ...wholeMatch, kind: 'influence', teamId: 'home' },
   { ...wholeMatch, kind: 'passNetwork', teamId: 'home' },

@@ -24,7 +24,7 @@ export function SquareSingleLayout({ panels: [panel], progress, logo }: LayoutPr
   const frame = panel.getFrame(progress);
   return (
     <>
-      <CardBoard view={panel.view} frame={frame} width={332} />
+      <CardBoard panel={panel} frame={frame} width={332} />
       <View style={[styles.row, styles.grow, { gap: 6 * unit }]}>
         <FigureRow figures={frame.figures} />
         {logo}
@@ -41,7 +41,7 @@ export function WideSingleLayout({
   const frame = panel.getFrame(progress);
   return (
     <View style={[styles.row, { gap: 22 * unit }]}>
-      <CardBoard view={panel.view} frame={frame} width={415} />
+      <CardBoard panel={panel} frame={frame} width={415} />
       <View style={styles.grow}>
         <FigureColumn figures={frame.figures} height={278} />
       </View>
@@ -57,10 +57,10 @@ export function SquarePairLayout({ panels, progress, logo }: LayoutProps<NamedPa
         const frame = panel.getFrame(progress);
         return (
           <View key={index} style={[styles.row, { gap: 10 * unit }]}>
-            <CardBoard view={panel.view} frame={frame} width={194} />
+            <CardBoard panel={panel} frame={frame} width={194} />
             <View style={styles.grow}>
               <PanelName panel={panel} />
-              <FigureColumn figures={frame.figures} height={100} />
+              <FigureColumn figures={frame.figures} height={96} />
             </View>
           </View>
         );
@@ -79,7 +79,7 @@ export function WidePairLayout({ panels, progress }: Omit<LayoutProps<NamedPanel
         return (
           <View key={index} style={{ width: 300 * unit, gap: 2 * unit }}>
             <PanelName panel={panel} />
-            <CardBoard view={panel.view} frame={frame} width={300} />
+            <CardBoard panel={panel} frame={frame} width={300} />
             <FigureRow figures={frame.figures} />
           </View>
         );

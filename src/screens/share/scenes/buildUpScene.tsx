@@ -26,6 +26,7 @@ import type { CardFigure, Panel, Scene } from './types';
 
 /** A short move plays at the pace of one with this many steps, and then rests. */
 const MIN_PACE_STEP_COUNT = 4;
+const MARK_ZOOM = 0.9;
 
 /** The figures of `buildUp` once it has played up to and including `step`. */
 function listFigures(buildUp: BuildUp, step: AnalyzedEvent): CardFigure[] {
@@ -66,6 +67,7 @@ export function buildBuildUpScene({ goalEventId }: ShareSubjectOf<'buildUp'>, da
   const colours = { getByTeamId: (teamId: string) => getParticipant(data, teamId).colours };
   const panel: Panel = {
     view: getBuildUpView(buildUp),
+    markZoom: MARK_ZOOM,
     getFrame(progress) {
       const playedSteps = Math.min(progress * Math.max(steps.length, MIN_PACE_STEP_COUNT), steps.length);
       const step = steps[getActiveStepIndex(playedSteps)] ?? buildUp.shot;

@@ -2,6 +2,7 @@ import { CATEGORY_SHAPES, listLegendItems, OUTCOME_COLOURS, type LegendItem } fr
 import { i18n } from '@/i18n';
 import {
   countCategory,
+  getLengthMetres,
   getPercentage,
   type AnalyzedEvent,
   type EventCategory,
@@ -16,10 +17,6 @@ const RATE_LABELS: Partial<Record<EventCategory, 'accuracy' | 'winRate'>> = {
   takeOns: 'winRate',
   tackles: 'winRate',
 };
-
-export function formatPercentage(percentage: number | null): string {
-  return percentage === null ? '–' : `${percentage}%`;
-}
 
 export function sumExpectedGoals(events: readonly AnalyzedEvent[]): number {
   return events.reduce((sum, { expectedGoals }) => sum + expectedGoals, 0);
@@ -48,29 +45,56 @@ function listCategoryTotals(
   }));
 }
 
-/** The figures under a chalkboard: one category by outcome, or the total of each of several. */
-export function listEventFigures(events: readonly AnalyzedEvent[], filter: EventFilter): CardFigure[] {
-  const [category] = filter.categories;
-  if (!category || filter.categories.length > 1) return listCategoryTotals(events, filter);
+function getAverageLength(events: readonly AnalyzedEvent[]): string {
+  const lengths = events.flatMap((event) => getLengthMetres(event) ?? []);
+  if (lengths.length === 0) return '–';
+  const metres = lengths.reduce((sum, length) => sum + length, 0) / lengths.length;
+  return i18n.t('pitch.metres', { metres: Math.round(metres) });
+}
 
-  const outcome = filter.passPair ? 'success' : filter.outcome;
-  const figures = listLegendItems(events, category)
-    .filter((item) => item.outcome === outcome || !outcome)
-    .map(toFigure);
+/** The figure that sums up one category, if it has one. */
+function getSummaryFigure(
+  events: readonly AnalyzedEvent[],
+  category: EventCategory,
+  hasOneOutcome: boolean,
+): CardFigure | null {
   if (category === 'shots') {
-    return [
-      ...figures,
-      { value: sumExpectedGoals(events).toFixed(2), label: i18n.t('share.figures.expectedGoals') },
-    ];
+    return { value: sumExpectedGoals(events).toFixed(2), label: i18n.t('share.figures.expectedGoals') };
   }
   if (category === 'chances') {
     const count = events.filter(({ isAssist }) => isAssist).length;
-    return [...figures, { value: String(count), label: i18n.t('share.figures.assistCount', { count }) }];
+    return { value: String(count), label: i18n.t('share.figures.assistCount', { count }) };
   }
-  // With one outcome filtered out, a rate could only be 0% or 100%.
-  const rateLabel = outcome ? undefined : RATE_LABELS[category];
-  if (!rateLabel) return figures;
+  // With one outcome, a rate could only be 0% or 100%.
+  if (hasOneOutcome) {
+    const isArrow = CATEGORY_SHAPES[category] === 'arrow';
+    return isArrow ? { value: getAverageLength(events), label: i18n.t('share.figures.averageLength') } : null;
+  }
+  const rateLabel = RATE_LABELS[category];
+  if (!rateLabel) return null;
   const { successCount, totalCount } = countCategory(events, category);
-  const value = formatPercentage(getPercentage(successCount, totalCount));
-  return [...figures, { value, label: i18n.t(`share.figures.${rateLabel}`) }];
+  const percentage = getPercentage(successCount, totalCount);
+  return { value: percentage === null ? '–' : `${percentage}%`, label: i18n.t(`share.figures.${rateLabel}`) };
+}
+
+/**
+ * The figures of a chalkboard: one category by outcome, or the total of each of several. They count
+ * `visibleEvents` under the labels of all its `events`, so that no label changes during an animation.
+ */
+export function listEventFigures(
+  events: readonly AnalyzedEvent[],
+  visibleEvents: readonly AnalyzedEvent[],
+  filter: EventFilter,
+): CardFigure[] {
+  const [category] = filter.categories;
+  if (!category || filter.categories.length > 1) return listCategoryTotals(visibleEvents, filter);
+
+  const outcome = filter.passPair ? 'success' : filter.outcome;
+  const visibleItems = listLegendItems(visibleEvents, category);
+  const figures = listLegendItems(events, category)
+    .map((item, index) => ({ ...item, count: visibleItems[index]?.count ?? 0 }))
+    .filter((item) => item.outcome === outcome || !outcome)
+    .map(toFigure);
+  const summaryFigure = getSummaryFigure(visibleEvents, category, outcome !== undefined);
+  return summaryFigure ? [...figures, summaryFigure] : figures;
 }

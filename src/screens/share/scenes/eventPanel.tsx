@@ -1,25 +1,30 @@
-import { EventMarks, getChalkboardView, Pitch, ZoneHighlight } from '@/components/pitch';
+import { EventMarks, getChalkboardView, joinDetails, Pitch, ZoneHighlight } from '@/components/pitch';
 import type { MatchData } from '@/hooks/useMatch';
+import { i18n } from '@/i18n';
 import { selectEvents, type AnalyzedEvent, type EventFilter, type MinuteRange } from '@/stats';
 
 import { Ripples, RIPPLE_DURATION } from '../card/Ripples';
 import { listEventFigures } from './eventFigures';
+import { getParticipant } from './participant';
 import { createPlayback } from './playback';
 import type { Panel } from './types';
 
 /** On a board with more events than this, only goals ripple. */
 const MAX_RIPPLING_EVENT_COUNT = 80;
+/** As a share of the whole animation. */
+const GOAL_CAPTION_DURATION = 0.17;
 
 export interface EventPanel extends Panel {
   events: AnalyzedEvent[];
 }
 
+function describeGoal(data: MatchData, { teamId, playerId }: AnalyzedEvent): string {
+  return i18n.t('share.goalCaption', { name: getParticipant(data, teamId, playerId ?? undefined).shortName });
+}
+
 /** A chalkboard whose events appear in match order. */
-export function buildEventPanel(
-  { analysis }: MatchData,
-  filter: EventFilter,
-  range: MinuteRange,
-): EventPanel {
+export function buildEventPanel(data: MatchData, filter: EventFilter, range: MinuteRange): EventPanel {
+  const { analysis } = data;
   const events = selectEvents(analysis, filter, range);
   const playback = createPlayback(analysis, range);
   const ripplingEvents = events.filter(
@@ -33,9 +38,16 @@ export function buildEventPanel(
       const ripples = ripplingEvents
         .map((event) => ({ event, age: (progress - playback.getStartProgress(event)) / RIPPLE_DURATION }))
         .filter(({ age }) => age >= 0 && age < 1 && progress < 1);
+      const clock = playback.getClock(progress);
+      const recentGoal = visibleEvents
+        .filter(
+          (event) =>
+            event.type === 'goal' && progress < playback.getStartProgress(event) + GOAL_CAPTION_DURATION,
+        )
+        .pop();
       return {
-        clock: playback.getClock(progress),
-        figures: listEventFigures(visibleEvents, filter),
+        clock: clock && joinDetails([clock, recentGoal && describeGoal(data, recentGoal)]),
+        figures: listEventFigures(events, visibleEvents, filter),
         renderBoard: (projection) => (
           <Pitch projection={projection}>
             {filter.zone && <ZoneHighlight area={filter.zone.area} projection={projection} />}

@@ -35,7 +35,9 @@ export function describeEvents(
 ): string {
   const [category] = categories;
   const total = describeCount(events, categories);
-  if (!category || categories.length > MAX_COUNTED_CATEGORY_COUNT) return i18n.t('share.text.had', { total });
+  if (!category || categories.length > MAX_COUNTED_CATEGORY_COUNT) {
+    return i18n.t('share.text.had', { total: i18n.t('share.text.actions', { count: events.length }) });
+  }
   if (categories.length > 1) {
     const totals = categories.map((each) =>
       describeCount(
@@ -45,7 +47,9 @@ export function describeEvents(
     );
     return i18n.t('share.text.had', { total: joinPhrases(totals) });
   }
-  if (events.length === 0 || outcome || passPair) return i18n.t('share.text.had', { total });
+  if (events.length === 0 || outcome || passPair) {
+    return i18n.t(category === 'passes' ? 'share.text.played' : 'share.text.had', { total });
+  }
 
   const { successCount } = countCategory(events, category);
   switch (category) {

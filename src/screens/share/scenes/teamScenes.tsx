@@ -23,6 +23,7 @@ import type { Panel, Scene } from './types';
 // In both animations the players keep their final positions, while discs and links grow in match order.
 
 const LEADER_COUNT = 3;
+const MARK_ZOOM = 0.68;
 
 function getLeaderColour(rankIndex: number): string | undefined {
   return rankIndex === 0 ? pitchColours.success : undefined;
@@ -41,6 +42,7 @@ export function buildInfluenceScene(
   const positions = getAveragePositions(data.analysis, data.players, teamId, range);
   const panel: Panel = {
     view: { view: 'horizontal' },
+    markZoom: MARK_ZOOM,
     getFrame(progress) {
       const aggregate = aggregateRange(playback.getAnalysis(progress), range);
       return {
@@ -105,6 +107,7 @@ export function buildPassNetworkScene(
   const playback = createPlayback(data.analysis, range);
   const panel: Panel = {
     view: { view: 'horizontal' },
+    markZoom: MARK_ZOOM,
     getFrame(progress) {
       const { combinations } = getPassNetwork(playback.getAnalysis(progress), data.players, teamId, range);
       return {

@@ -30,6 +30,8 @@ export interface PanelFrame {
 /** One pitch and its figures. */
 export interface Panel {
   view: ChalkboardView;
+  /** Multiplies the size that marks and names have in the app. A card is sharper, so names can be smaller. */
+  markZoom?: number;
   /** A pure function of `progress`, which runs from 0 to 1. */
   getFrame: (progress: number) => PanelFrame;
 }
