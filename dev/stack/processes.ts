@@ -26,7 +26,7 @@ export interface StackProcess {
   input?: string;
 }
 
-const FEED_API_KEY = 'development-feed-key';
+export const FEED_API_KEY = 'development-feed-key';
 const SECRET_KEY = randomBytes(32).toString('hex');
 const SOCKET_FLAGS = '--ws-per-message-deflate false --ws-max-size 1024';
 
@@ -68,7 +68,7 @@ export function getSetupProcesses(options: StackOptions): StackProcess[] {
   ];
 }
 
-export function getFeedProcess({ ports }: StackOptions): StackProcess {
+function getFeedProcess({ ports }: StackOptions): StackProcess {
   return {
     name: 'feed',
     command: 'node --import tsx dev/feed/main.ts',
