@@ -6,6 +6,8 @@ import type { PitchProjection, Point } from './projection';
 import { separateDiscs } from './separateDiscs';
 
 const POINT_RADIUS = 4;
+/** A pass without an end point, such as a blocked one. */
+const LONE_START_RADIUS = 2.6;
 const ARROW_START_RADIUS = 1.7;
 const ARROWHEAD_LENGTH = 5.5;
 const COMPACT_ARROWHEAD_LENGTH = 3.4;
@@ -55,7 +57,8 @@ function buildMark(event: AnalyzedEvent, { project, markScale }: PitchProjection
   const start = project(event);
   const end = endPoint && project(endPoint);
   const isArrow = end !== null && categoryShape === 'arrow';
-  const radius = (isArrow ? ARROW_START_RADIUS : POINT_RADIUS) * markScale;
+  const pointRadius = categoryShape === 'arrow' ? LONE_START_RADIUS : POINT_RADIUS;
+  const radius = (isArrow ? ARROW_START_RADIUS : pointRadius) * markScale;
   return {
     event,
     kind: isArrow ? 'arrow' : 'point',

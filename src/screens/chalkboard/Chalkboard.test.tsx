@@ -1,15 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createProjection } from '@/components/pitch';
 import { FULL_MATCH_PERIOD, PERIOD_PRESETS, setPeriod } from '@/context/period';
-import type { MatchData } from '@/hooks/useMatch';
 import type { Tier } from '@/services/billing';
 import type { EventFilter, PitchPoint } from '@/stats';
 import { saveEntitlement } from '@/storage/entitlement';
-import { buildAnalysis, buildEvent, buildMatch, buildPlayer, MATCH_ID } from '@/testing/builders';
+import { buildEvent, MATCH_ID } from '@/testing/builders';
+import { buildMatchData } from '@/testing/buildMatchData';
 import { buildEntitlement, renderWithProviders } from '@/testing/render';
 
 import { Chalkboard } from './Chalkboard';
@@ -17,20 +18,15 @@ import { useResolvedFilter } from './useResolvedFilter';
 
 const PITCH_WIDTH = 356;
 const Stack = createNativeStackNavigator();
-const player = buildPlayer();
-const data: MatchData = {
-  match: buildMatch(),
-  players: [player],
-  playersById: new Map([[player.id, player]]),
-  possession: [],
-  analysis: buildAnalysis([
+const data = buildMatchData({
+  events: [
     buildEvent({ minute: 5, x: 20, y: 20, endX: 40, endY: 20 }),
     buildEvent({ minute: 9, type: 'tackle' }),
     buildEvent({ minute: 20, type: 'shot', outcome: 'fail', x: 90 }),
     buildEvent({ period: 2, minute: 60, outcome: 'fail', x: 60, y: 80, endX: 80, endY: 80 }),
     buildEvent({ period: 2, minute: 70, type: 'goal', teamId: 'away', playerId: null, x: 92 }),
-  ]),
-};
+  ],
+});
 
 function StatefulChalkboard({ initialFilter }: { initialFilter?: EventFilter }) {
   const [filter, setFilter] = useState(initialFilter);
@@ -58,7 +54,12 @@ async function renderChalkboard(tier: Tier, initialFilter?: EventFilter) {
 
 function tapPitch(point: PitchPoint) {
   const position = createProjection({ view: 'horizontal', width: PITCH_WIDTH }).project(point);
-  act(() => fireGestureHandler(getByGestureTestId('chalkboard-tap'), [position]));
+  act(() =>
+    fireGestureHandler(getByGestureTestId('chalkboard-tap'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, ...position },
+    ]),
+  );
 }
 
 function getSummaries() {
@@ -66,6 +67,8 @@ function getSummaries() {
     .getAllByTestId('chalkboard-pitch')
     .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 }
+
+jest.useFakeTimers();
 
 beforeEach(() => setPeriod(MATCH_ID, FULL_MATCH_PERIOD));
 
@@ -94,6 +97,7 @@ it('names the player, minute and outcome of a tapped mark', async () => {
 it('closes the callout on a tap away from every mark', async () => {
   await renderChalkboard('full');
   tapPitch({ x: 70, y: 82 });
+  expect(screen.getByTestId('callout')).toBeOnTheScreen();
 
   tapPitch({ x: 5, y: 95 });
 
@@ -103,6 +107,7 @@ it('closes the callout on a tap away from every mark', async () => {
 it('closes the callout when its event leaves the period', async () => {
   await renderChalkboard('full');
   tapPitch({ x: 70, y: 82 });
+  expect(screen.getByTestId('callout')).toBeOnTheScreen();
 
   act(() => setPeriod(MATCH_ID, PERIOD_PRESETS.firstHalf));
 
@@ -122,7 +127,7 @@ it('draws one pitch for each half', async () => {
 });
 
 it("returns to the team's shots when the subscription ends", async () => {
-  await renderChalkboard('full', { teamId: 'home', playerId: player.id, categories: ['passes'] });
+  await renderChalkboard('full', { teamId: 'home', playerId: 'home-9', categories: ['passes'] });
 
   act(() => saveEntitlement(buildEntitlement({ tier: 'free' })));
 
