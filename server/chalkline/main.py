@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
@@ -29,6 +30,7 @@ from chalkline.matches.response_cache import ResponseCache, ResponseCacheMiddlew
 from chalkline.matches.router import router as matches_router
 from chalkline.rate_limits import RateLimiter
 from chalkline.scheduling import Scheduler
+from chalkline.schema_version import check_schema_version
 from chalkline.support.router import router as support_router
 
 BYTES_PER_MEGABYTE = 1024 * 1024
@@ -40,6 +42,7 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     async with AsyncExitStack() as stack:
         session_factory = await stack.enter_async_context(open_database(settings.database_url))
+        await check_schema_version(session_factory)
         scheduler = Scheduler()
         stack.push_async_callback(scheduler.stop)
 
@@ -99,4 +102,5 @@ def create_app(settings: Settings) -> FastAPI:
     return app
 
 
+logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
 app = create_app(load_settings())

@@ -13,6 +13,9 @@ from chalkline.matches.enums import MatchStatus
 from chalkline.matches.models import MatchRow
 from chalkline.matches.snapshots import load_past_states
 
+# With `status = 'finished'`, SQLite walks the status index over every stored result in place of the team indexes.
+UNFINISHED_STATUSES = [status for status in MatchStatus if status != MatchStatus.FINISHED]
+
 
 class TeamScore(NamedTuple):
     """A final score from one team's side."""
@@ -54,7 +57,7 @@ async def load_results(
     """Return the matches that meet `condition` and had finished `delay_seconds` ago, newest first."""
     statement = (
         sqlalchemy.select(*(getattr(MatchRow, name) for name in StoredResult._fields))
-        .where(condition, col(MatchRow.status) == MatchStatus.FINISHED)
+        .where(condition, col(MatchRow.status).not_in(UNFINISHED_STATUSES))
         .order_by(col(MatchRow.kickoff_utc).desc())
         .limit(limit)
     )

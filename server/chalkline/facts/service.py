@@ -10,10 +10,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from chalkline.facts.results import StoredResult, TeamScore, load_results
 from chalkline.facts.rules import find_shared_meeting_facts, find_team_facts, find_team_meeting_facts
 from chalkline.facts.schemas import FormResult, HeadToHead, MatchResult, PreMatch, PreMatchFact
-from chalkline.matches.models import MatchRow
+from chalkline.matches.models import MatchRow, TeamRow
 from chalkline.matches.queries import require_snapshot
-from chalkline.matches.schemas import Match
-from chalkline.matches.snapshots import load_matches, load_teams
+from chalkline.matches.schemas import Match, Team
+from chalkline.matches.snapshots import load_matches
 
 FORM_LENGTH = 5
 LISTED_MEETING_COUNT = 5
@@ -35,7 +35,9 @@ def list_team_scores(results: Sequence[StoredResult], team_id: str) -> list[Team
 
 async def load_form(session: AsyncSession, results: Sequence[StoredResult], team_id: str) -> list[FormResult]:
     recent_results = results[:FORM_LENGTH]
-    opponents = await load_teams(session, {result.get_opponent_id(team_id) for result in recent_results})
+    opponent_ids = [result.get_opponent_id(team_id) for result in recent_results]
+    opponent_rows = await session.exec(select(TeamRow).where(col(TeamRow.id).in_(opponent_ids)))
+    opponents = {row.id: Team.model_validate(row) for row in opponent_rows}
     form = []
     for result in reversed(recent_results):
         score = result.get_team_score(team_id)

@@ -1,6 +1,7 @@
 """The feed's HTTP API. Records are validated one by one; only an unusable response raises."""
 
 import asyncio
+import json
 import time
 from dataclasses import dataclass
 from email.utils import mktime_tz, parsedate_tz
@@ -9,7 +10,7 @@ from typing import Any, TypeVar
 from urllib.parse import quote
 
 import httpx2
-from pydantic import BaseModel, TypeAdapter, ValidationError
+from pydantic import BaseModel, TypeAdapter
 
 from chalkline.config import Settings
 from chalkline.database import MAX_INTEGER
@@ -137,6 +138,9 @@ class FeedClient:
             error_class = FeedNotFoundError if response.status_code == HTTPStatus.NOT_FOUND else FeedError
             raise error_class(f"GET {path} answered {response.status_code}")
         try:
-            return body_adapter.validate_json(response.content)
-        except ValidationError as error:
-            raise FeedError(f"GET {path} answered an invalid body: {error.errors()[0]['msg']}") from None
+            # Pydantic's own parser refuses a whole page for one unpaired surrogate.
+            return body_adapter.validate_python(json.loads(response.content))
+        except ValueError as error:
+            raise FeedError(
+                f"GET {path} answered a body that is not the expected JSON: {type(error).__name__}"
+            ) from None

@@ -26,6 +26,8 @@ from chalkline.scheduling import Scheduler
 logger = logging.getLogger(__name__)
 
 MAX_CATCH_UP_ROUNDS = 3
+# After these retries, a finished match's `lastEventSeq` is taken to be wrong.
+MAX_MISSING_EVENT_RETRIES = 3
 MAX_TRACKED_MATCH_COUNT = 1000
 
 
@@ -108,22 +110,25 @@ class FeedSynchronizer:
             after_seq = (await session.exec(select(MatchRow.last_event_seq).where(MatchRow.id == match_id))).one()
         delivery = await self._fetch_delivery(match_id, after_seq)
 
-        # A finished match is not polled again, so its sync is complete only with the final samples.
-        is_finished = delivery.record is not None and delivery.record.status == MatchStatus.FINISHED
-        possession_error = None
+        record = delivery.record
+        is_finished = record is not None and record.status == MatchStatus.FINISHED
+        missing_part = None
         if is_finished or match_id not in self._recent_possession_fetches:
             self._recent_possession_fetches[match_id] = True
             try:
                 delivery = replace(delivery, possession=await self._client.fetch_possession(match_id))
             except FeedError as error:
-                possession_error = error
+                logger.warning("Possession of match %r was not updated: %s", match_id, error)
+                missing_part = "its possession samples"
+        is_behind = record is not None and record.last_event_seq > delivery.last_seq
+        if is_behind and self.get_failure_count(match_id) < MAX_MISSING_EVENT_RETRIES:
+            missing_part = f"its events after seq {delivery.last_seq}"
 
-        is_complete = not (is_finished and possession_error)
+        # A finished match is not polled again, so it stays due until it is complete.
+        is_complete = not (is_finished and missing_part)
         await self._store_delivery(match_id, delivery, is_complete)
         if not is_complete:
-            raise FeedError(f"the final possession samples are missing: {possession_error}")
-        if possession_error:
-            logger.warning("Possession of match %r was not updated: %s", match_id, possession_error)
+            raise FeedError(f"the feed has not delivered {missing_part}")
 
     async def _fetch_delivery(self, match_id: str, after_seq: int) -> MatchDelivery:
         """Fetch the events and then the match, again if the match is ahead, so that a score arrives with its goal."""

@@ -7,7 +7,6 @@ from collections.abc import AsyncIterator
 from contextlib import suppress
 
 from cachetools import LRUCache
-from sqlalchemy.exc import SQLAlchemyError
 
 from chalkline.clock import get_current_time
 from chalkline.database import SessionFactory
@@ -70,7 +69,7 @@ class MatchChannel:
             self._wake_up.clear()
             try:
                 wait_seconds = await self._reload_snapshot()
-            except SQLAlchemyError:
+            except Exception:
                 logger.exception("Match %r was not reloaded", self._publication.snapshot.match.id)
                 wait_seconds = RELOAD_RETRY_SECONDS
             with suppress(TimeoutError):

@@ -1,10 +1,11 @@
 """Tables of competitions, teams, matches, lineups and events."""
 
 from datetime import datetime
+from typing import Any
 from uuid import uuid4
 
 from sqlalchemy import JSON, BigInteger, Index
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Relationship, SQLModel
 
 from chalkline.database import create_enum_type
 from chalkline.matches.enums import CoverageLevel, DataSource, EventType, MatchStatus, Position
@@ -60,6 +61,12 @@ class MatchState(SQLModel):
     updated_at: datetime
 
 
+def create_relationship(column_name: str) -> Any:
+    """Return a read-only relationship of `MatchRow`, which a query has to load explicitly."""
+    options = {"foreign_keys": f"MatchRow.{column_name}", "viewonly": True, "lazy": "raise"}
+    return Relationship(sa_relationship_kwargs=options)
+
+
 class MatchRow(MatchState, table=True):
     __tablename__ = "matches"
     __table_args__ = (
@@ -92,6 +99,10 @@ class MatchRow(MatchState, table=True):
     synced_signature: str | None = None
     feed_event_seq: int | None = None
     feed_synced_at: datetime | None = None
+
+    competition: CompetitionRow = create_relationship("competition_id")
+    home_team: TeamRow = create_relationship("home_team_id")
+    away_team: TeamRow = create_relationship("away_team_id")
 
 
 class PastMatchStateRow(MatchState, table=True):

@@ -4,16 +4,16 @@ import logging
 from collections.abc import Iterable
 from typing import TypeVar
 
-from pydantic import BaseModel, ValidationError
+from pydantic import ValidationError
 
-from chalkline.matches.records import EventRecord, RetractionRecord
+from chalkline.matches.records import EventRecord, Record, RetractionRecord
 
 logger = logging.getLogger(__name__)
 
-Record = TypeVar("Record", bound=BaseModel)
+RecordType = TypeVar("RecordType", bound=Record)
 
 
-def parse_record(model: type[Record], raw_record: object, context: str) -> Record | None:
+def parse_record(model: type[RecordType], raw_record: object, context: str) -> RecordType | None:
     """Return the record, or log why it is invalid. `context` names its origin in the log."""
     try:
         return model.model_validate(raw_record)
@@ -27,7 +27,7 @@ def parse_record(model: type[Record], raw_record: object, context: str) -> Recor
         return None
 
 
-def parse_records(model: type[Record], raw_records: Iterable[object], context: str) -> list[Record]:
+def parse_records(model: type[RecordType], raw_records: Iterable[object], context: str) -> list[RecordType]:
     return [record for raw_record in raw_records if (record := parse_record(model, raw_record, context))]
 
 

@@ -41,10 +41,17 @@ Coordinate = Annotated[float, Field(allow_inf_nan=False), AfterValidator(clamp_c
 Minute = Annotated[int, Field(ge=0, le=MAX_MINUTE)]
 Score = Annotated[int, Field(ge=0, le=999)]
 Seq = Annotated[int, Field(ge=0, le=MAX_INTEGER)]
-Flag = Annotated[bool, BeforeValidator(lambda value: False if value is None else value)]
 
 
-class CompetitionRecord(ApiModel):
+class Record(ApiModel):
+    @model_validator(mode="before")
+    @classmethod
+    def discard_null_fields(cls, data: Any) -> Any:
+        """A null field takes its default, like an absent one."""
+        return {name: value for name, value in data.items() if value is not None} if isinstance(data, dict) else data
+
+
+class CompetitionRecord(Record):
     id: PathId
     name: Text
     country: Text
@@ -53,14 +60,14 @@ class CompetitionRecord(ApiModel):
     coverage_level: CoverageLevel
 
 
-class TeamRecord(ApiModel):
+class TeamRecord(Record):
     id: Id
     name: Text
     short_name: Text
     colour_hex: Text
 
 
-class PlayerRecord(ApiModel):
+class PlayerRecord(Record):
     id: Id
     name: Text
     team_id: Id
@@ -69,7 +76,7 @@ class PlayerRecord(ApiModel):
     is_starter: bool = True
 
 
-class MatchRecord(ApiModel):
+class MatchRecord(Record):
     id: PathId
     competition_id: PathId
     kickoff_utc: Instant
@@ -79,7 +86,7 @@ class MatchRecord(ApiModel):
     minute: Minute | None = None
     home_score: Score
     away_score: Score
-    venue: Annotated[Text, BeforeValidator(lambda value: value or "")] = ""
+    venue: Text = ""
     last_event_seq: Seq = 0
     coordinates_normalized: bool = True
 
@@ -89,7 +96,7 @@ class MatchRecord(ApiModel):
         return f"{self.status} {self.home_score}-{self.away_score} {self.last_event_seq}"
 
 
-class SequencedRecord(ApiModel):
+class SequencedRecord(Record):
     seq: Seq
 
 
@@ -115,9 +122,9 @@ class EventRecord(SequencedRecord):
     card_colour: CardColour | None = None
     related_player_id: Id | None = None
     set_piece: SetPiece | None = None
-    is_deleted: Flag = False
-    is_own_goal: Flag = False
-    is_header: Flag = False
+    is_deleted: bool = False
+    is_own_goal: bool = False
+    is_header: bool = False
 
     @model_validator(mode="before")
     @classmethod
@@ -133,7 +140,7 @@ class EventRecord(SequencedRecord):
         return self
 
 
-class PossessionRecord(ApiModel):
+class PossessionRecord(Record):
     minute: Minute
     home_share: float = Field(ge=0, le=1)
 

@@ -1,17 +1,18 @@
 """Reads matches as they were `delay_seconds` ago. Every response that holds a match is built from a snapshot."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from pydantic import TypeAdapter
+from sqlalchemy.orm import joinedload
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from chalkline.clock import get_current_time
 from chalkline.matches.enums import IN_PLAY_STATUSES
-from chalkline.matches.models import CompetitionRow, EventRow, MatchRow, MatchState, PastMatchStateRow, TeamRow
+from chalkline.matches.models import EventRow, MatchRow, MatchState, PastMatchStateRow
 from chalkline.matches.schemas import Competition, Match, PossessionSample, Team
 
 STALE_AFTER = timedelta(minutes=30)
@@ -35,15 +36,15 @@ class MatchSnapshot:
         return possession_adapter.dump_json(samples)
 
 
-def build_match(row: MatchRow, state: MatchState, competition: CompetitionRow, teams: dict[str, Team]) -> Match:
+def build_match(row: MatchRow, state: MatchState) -> Match:
     return Match(
         id=row.id,
         competition_id=row.competition_id,
         competition=Competition(
-            id=competition.id,
-            name=competition.name,
-            country=competition.country,
-            coverage_level=competition.coverage_level,
+            id=row.competition.id,
+            name=row.competition.name,
+            country=row.competition.country,
+            coverage_level=row.competition.coverage_level,
             season_id=row.season_id,
             season_label=row.season_label,
         ),
@@ -51,8 +52,8 @@ def build_match(row: MatchRow, state: MatchState, competition: CompetitionRow, t
         venue=row.venue,
         home_team_id=row.home_team_id,
         away_team_id=row.away_team_id,
-        home_team=teams[row.home_team_id],
-        away_team=teams[row.away_team_id],
+        home_team=Team.model_validate(row.home_team),
+        away_team=Team.model_validate(row.away_team),
         log_id=row.log_id,
         lineup_version=row.lineup_version,
         status=state.status,
@@ -85,33 +86,20 @@ async def load_past_states(
     return {state.match_id: state for state in await session.exec(statement)}
 
 
-async def load_teams(session: AsyncSession, team_ids: Collection[str]) -> dict[str, Team]:
-    rows = await session.exec(select(TeamRow).where(col(TeamRow.id).in_(team_ids)))
-    return {row.id: Team.model_validate(row) for row in rows}
-
-
 async def load_snapshots(
     session: AsyncSession, statement: SelectOfScalar[MatchRow], delay_seconds: int
 ) -> list[MatchSnapshot]:
-    rows = (await session.exec(statement)).all()
-    if not rows:
-        return []
+    rows = (await session.exec(statement.options(joinedload("*")))).all()
     delay = timedelta(seconds=delay_seconds)
     # Past states are read after the rows. In the other order, a change between the two reads would not be held back.
     past_states = await load_past_states(session, [row.id for row in rows], get_current_time() - delay) if delay else {}
-    team_ids = {team_id for row in rows for team_id in (row.home_team_id, row.away_team_id)}
-    teams = await load_teams(session, team_ids)
-    competition_ids = {row.competition_id for row in rows}
-    competition_rows = await session.exec(select(CompetitionRow).where(col(CompetitionRow.id).in_(competition_ids)))
-    competitions = {competition.id: competition for competition in competition_rows}
-
     snapshots = []
     for row in rows:
         past_state = past_states.get(row.id)
         state = past_state or row
         snapshots.append(
             MatchSnapshot(
-                match=build_match(row, state, competitions[row.competition_id], teams),
+                match=build_match(row, state),
                 home_share_by_minute=state.home_share_by_minute,
                 is_backfilled=row.is_backfilled,
                 expires_at=past_state.replaced_at + delay if past_state else None,

@@ -50,8 +50,17 @@ async def test_null_flag_means_false(ingest_event):
 
 @pytest.mark.parametrize(
     "fields",
-    [{"type": "var_review"}, {"period": "second half"}, {"x": None}, {"teamId": "third"}, {"id": "a\0"}, {"type": []}],
-    ids=str,
+    [
+        {"type": "var_review"},
+        {"period": "second half"},
+        {"x": None},
+        {"teamId": "third"},
+        {"id": "a\0"},
+        {"type": []},
+        {"playerId": "\ud83d"},
+        {"y": float("nan")},
+    ],
+    ids=ascii,
 )
 async def test_invalid_event_is_skipped_and_logged(feed, sync_feed, client, caplog, fields):
     match = feed.add_match()
@@ -141,3 +150,11 @@ async def test_live_match_is_stale_after_30_minutes_without_change(
     await sync_feed()
 
     assert (await get_update(client))["match"]["isStale"] is is_stale
+
+
+async def test_null_optional_fields_take_their_defaults(feed, sync_feed, client):
+    feed.add_match(coordinatesNormalized=None, venue=None).players = [build_player(isStarter=None)]
+
+    await sync_feed()
+
+    assert (await get_json(client, "/matches/m1"))["players"][0]["isStarter"] is True

@@ -4,8 +4,11 @@ from datetime import timedelta
 import pytest
 
 from chalkline.clock import get_current_time
+from chalkline.feed.backoff import Backoff
 from chalkline.feed.lease import PollerLease
 from chalkline.feed.poller import FeedPoller
+from chalkline.feed.synchronizer import MAX_MISSING_EVENT_RETRIES
+from tests.harness.builders import build_event
 from tests.harness.fake_feed import Fault
 from tests.harness.viewers import get_update, wait_for_seq
 
@@ -154,3 +157,26 @@ async def test_released_lease_is_free_at_once(session_factory):
     await successor.renew()
 
     assert successor.is_held()
+
+
+async def test_events_that_lag_behind_full_time_are_fetched_again(feed, synchronizer, poller, client, monkeypatch):
+    monkeypatch.setattr(Backoff, "is_waiting", lambda _backoff: False)
+    match = feed.add_match(status="finished", lastEventSeq=1)
+    await synchronizer.sync_fixtures()
+    await poller.backfill_matches()
+    match.events.append(build_event(1))
+
+    await poller.backfill_matches()
+
+    assert len((await get_update(client))["events"]) == 1
+
+
+async def test_events_that_never_arrive_are_not_requested_forever(feed, synchronizer, poller, monkeypatch):
+    monkeypatch.setattr(Backoff, "is_waiting", lambda _backoff: False)
+    feed.add_match(status="finished", lastEventSeq=1)
+
+    for _ in range(MAX_MISSING_EVENT_RETRIES + 3):
+        await synchronizer.sync_fixtures()
+        await poller.backfill_matches()
+
+    assert feed.count_requests("^/matches/m1$") == 1 + MAX_MISSING_EVENT_RETRIES
