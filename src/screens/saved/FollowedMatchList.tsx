@@ -56,6 +56,12 @@ function FollowedSections({ followedMatches }: { followedMatches: FollowedMatch[
   // Offline, a match that was never stored still gets a card, so that it can be unfollowed.
   const data = matchesQuery.data ?? (matchesQuery.isPaused ? [] : undefined);
 
+  // A match that was followed a moment ago is still loading, not missing.
+  const isLoadingNewMatch = matchesQuery.isPlaceholderData && !matchesQuery.isPaused;
+  const listedMatches = isLoadingNewMatch
+    ? followedMatches.filter(({ matchId }) => data?.some(({ id }) => id === matchId))
+    : followedMatches;
+
   const renderItem = ({ item }: { item: FollowedItem }): ReactElement => (
     <View style={styles.cell}>
       {item.kind === 'heading' ? (
@@ -75,7 +81,7 @@ function FollowedSections({ followedMatches }: { followedMatches: FollowedMatch[
       <QueryState query={{ ...matchesQuery, data }} skeleton={SKELETON}>
         {(matches) => (
           <FlashList
-            data={buildFollowedItems(followedMatches, matches)}
+            data={buildFollowedItems(listedMatches, matches)}
             renderItem={renderItem}
             keyExtractor={(item) => item.key}
             getItemType={(item) => item.kind}
