@@ -136,7 +136,7 @@
         </details>
         <details>
           <summary>How do I get my subscription on a new phone?</summary>
-          <p>Tap any locked feature, then <strong>Restore</strong>. You don’t need an account.</p>
+          <p>Tap any locked feature, then <strong>Restore purchases</strong>. You don’t need an account.</p>
         </details>
         <details>
           <summary>The score is ahead of my TV</summary>
