@@ -38,7 +38,7 @@ test.describe('in a time zone ahead of UTC', () => {
   });
 });
 
-test('a week without matches says "No fixtures in this range"', async ({ page, feed }) => {
+test('a range without matches says "No fixtures in this range"', async ({ page, feed }) => {
   await feed.createMatch({
     status: 'finished',
     kickoffUtc: '2020-03-14T12:00:00Z',

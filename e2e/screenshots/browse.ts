@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { NETWORK_ERROR } from '../support/fixtures';
 import { expect, scene } from '../support/scene';
 
+const COMPETITIONS_URL = /\/competitions(\?|$)/;
+
 async function openFixtures(page: Page, competitionId = 'albion-league') {
   await page.goto(`/competitions/${competitionId}`);
   await expect(page.getByText(/^\d+ match(es)?$/).last()).toBeVisible();
@@ -13,21 +15,21 @@ scene('competitions', async ({ page }) => {
   await expect(page.getByText('Live now')).toBeVisible();
 });
 
-scene('competitions loading', async ({ page, stackUrls }) => {
-  await page.route(`${stackUrls.server}/competitions`, () => {});
+scene('competitions loading', async ({ page }) => {
+  await page.route(COMPETITIONS_URL, () => {});
   await page.goto('/');
   await expect(page.getByRole('progressbar')).toBeVisible();
 });
 
-scene('competitions empty', async ({ page, stackUrls }) => {
-  await page.route(`${stackUrls.server}/competitions`, (route) => route.fulfill({ json: [] }));
+scene('competitions empty', async ({ page }) => {
+  await page.route(COMPETITIONS_URL, (route) => route.fulfill({ json: [] }));
   await page.goto('/');
   await expect(page.getByText('No competitions yet')).toBeVisible();
 });
 
-scene('competitions error', async ({ page, stackUrls, allowConsoleMessage }) => {
+scene('competitions error', async ({ page, allowConsoleMessage }) => {
   allowConsoleMessage(NETWORK_ERROR);
-  await page.route(`${stackUrls.server}/competitions`, (route) => route.fulfill({ status: 500 }));
+  await page.route(COMPETITIONS_URL, (route) => route.fulfill({ status: 500 }));
   await page.goto('/');
   await expect(page.getByText("Couldn't load this")).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { abbreviateName, getSurname } from './names';
 test.each([
   ['France', 'FRA'],
   ['Man City', 'MCI'],
+  ['Crystal Palace', 'CRY'],
   ['FC Köln', 'KÖL'],
   ['Schalke 04', 'SCH'],
   ['Динамо', 'ДИН'],

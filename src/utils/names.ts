@@ -1,4 +1,6 @@
 const ABBREVIATION_LENGTH = 3;
+/** A first word this short, such as Man, Real or West, is shared by many clubs. */
+const MAX_PREFIX_LENGTH = 4;
 const CLUB_AFFIXES = new Set(['FC', 'AFC', 'CF', 'SC', 'SV', 'AC', 'AS', 'CD', 'FK', 'SK']);
 /** Han, kana and Hangul characters are about twice as wide as Latin capitals. */
 const WIDE_SCRIPT = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
@@ -10,7 +12,8 @@ export function abbreviateName(name: string): string {
     .split(/[\s.'’-]+/)
     .filter((word) => word !== '' && !CLUB_AFFIXES.has(word) && !/^\d+$/.test(word));
   const [firstWord = name.toUpperCase(), secondWord] = words;
-  const letters = secondWord ? [...[...firstWord].slice(0, 1), ...secondWord] : [...firstWord];
+  const isPrefix = secondWord !== undefined && firstWord.length <= MAX_PREFIX_LENGTH;
+  const letters = isPrefix ? [...[...firstWord].slice(0, 1), ...secondWord] : [...firstWord];
   return letters.slice(0, WIDE_SCRIPT.test(firstWord) ? 1 : ABBREVIATION_LENGTH).join('');
 }
 
