@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Pitch, summarizeEvents, type PitchProjection, type Point } from '@/components/pitch';
-import { Icon, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { fixedColours, pitchColours, radii, spacing } from '@/config/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import type { MatchData } from '@/hooks/useMatch';
@@ -81,7 +81,15 @@ export function Board({
           </Pitch>
         </View>
       </GestureDetector>
-      <ExpandButton onPress={handleExpand} />
+      {events.length > 0 ? (
+        <ExpandButton onPress={handleExpand} />
+      ) : (
+        <View style={styles.emptyOverlay}>
+          <Text variant="captionMedium" colour={pitchColours.label} style={styles.emptyLabel}>
+            {t('chalkboard.empty.pitch')}
+          </Text>
+        </View>
+      )}
       {selectedMark && (
         <Callout
           key={selectedEventId}
@@ -95,6 +103,18 @@ export function Board({
 }
 
 const styles = StyleSheet.create({
+  emptyOverlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  emptyLabel: {
+    paddingHorizontal: spacing.ms,
+    paddingVertical: 6,
+    borderRadius: radii.md,
+    backgroundColor: fixedColours.scrim,
+  },
   expand: {
     position: 'absolute',
     left: 6,

@@ -1,10 +1,16 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { getPitchAspectRatio, PitchMarkings, useProjection, type ChalkboardView } from '@/components/pitch';
+import {
+  getPitchAspectRatio,
+  PitchMarkings,
+  useProjection,
+  type ChalkboardView,
+  type Point,
+} from '@/components/pitch';
 import { IconButton } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -18,8 +24,6 @@ import { useViewport, useViewportGesture } from './useViewport';
 import { getZoomStep, MAX_ZOOM, MIN_ZOOM, revealPoint, toDrawingPoint, zoomViewport } from './viewport';
 
 const BUTTON_ZOOM_FACTOR = 2;
-/** Marks shrink almost as fast as the pitch grows, so zooming in pulls a crowd apart. */
-const MARK_SHRINK_EXPONENT = 0.8;
 
 interface ZoomablePitchProps extends SelectionProps {
   frame: Size;
@@ -45,16 +49,29 @@ export function ZoomablePitch({
   const [viewport, updateViewport] = useViewport({ frame, drawing: unzoomedProjection });
   const { x, y, zoom } = viewport;
   const zoomStep = getZoomStep(zoom);
-  const markScale = unzoomedProjection.markScale / zoomStep ** MARK_SHRINK_EXPONENT;
+  // Marks keep their size on screen while the pitch grows, which pulls a crowd apart.
+  const markScale = unzoomedProjection.markScale / zoomStep;
   const projection = useProjection({ ...view, width, markScale });
   const selectedMark = findSelectedMark(events, projection, selectedEventId);
 
-  const gesture = useViewportGesture(updateViewport, (framePoint) =>
-    onSelectEvent(findTappedEventId(events, projection, toDrawingPoint(viewport, framePoint), zoom)),
-  );
+  const tappedEventIdRef = useRef<string>(undefined);
+  const handleTap = (framePoint: Point): void => {
+    tappedEventIdRef.current = findTappedEventId(
+      events,
+      projection,
+      toDrawingPoint(viewport, framePoint),
+      zoom,
+    );
+    onSelectEvent(tappedEventIdRef.current);
+  };
+  const gesture = useViewportGesture(updateViewport, handleTap);
 
+  // A tapped mark is already in view, and must not move from under the finger.
   const revealSelectedMark = useLatestCallback(() => {
-    if (selectedMark) updateViewport((current) => revealPoint(current, selectedMark.start, frame));
+    const wasTapped = tappedEventIdRef.current === selectedEventId;
+    tappedEventIdRef.current = undefined;
+    if (selectedMark && !wasTapped)
+      updateViewport((current) => revealPoint(current, selectedMark.start, frame));
   });
   useEffect(revealSelectedMark, [selectedEventId, revealSelectedMark]);
 
