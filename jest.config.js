@@ -27,6 +27,8 @@ const createProject = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
+  // The preset's transform leaves out the .mjs files of d3.
+  transform: { '\\.mjs$': 'babel-jest' },
   testPathIgnorePatterns: ['/node_modules/', ...toolDirectories],
   transformIgnorePatterns,
 });

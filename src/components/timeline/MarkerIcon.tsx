@@ -34,15 +34,16 @@ export function MarkerIcon({ size, ...props }: MarkerIconProps): ReactElement {
 
 function MarkerShape({ kind, colours: teamColours }: Omit<MarkerIconProps, 'size'>): ReactElement {
   const { colours } = useTheme();
+  const panelColour = teamColours.onFill === fixedColours.white ? teamColours.fill : teamColours.onFill;
   switch (kind) {
     case 'goal':
     case 'ownGoal':
       return (
         <>
           <Circle cx={10} cy={10} r={10} fill={teamColours.fill} />
-          <Circle cx={10} cy={10} r={7} fill={teamColours.onFill} />
-          <Path d={BALL_CENTRE_PANEL + BALL_EDGE_PANELS} fill={teamColours.fill} />
-          <Path d={BALL_SEAMS} stroke={teamColours.fill} strokeWidth={0.9} />
+          <Circle cx={10} cy={10} r={7} fill={fixedColours.white} />
+          <Path d={BALL_CENTRE_PANEL + BALL_EDGE_PANELS} fill={panelColour} />
+          <Path d={BALL_SEAMS} stroke={panelColour} strokeWidth={0.9} />
         </>
       );
     case 'missedPenalty':

@@ -19,7 +19,7 @@ import { RangeOverlay } from './RangeOverlay';
 import { useChartModel, type ChartModel } from './useChartModel';
 import { useRangeGesture } from './useRangeGesture';
 
-const DEFAULT_GRAPH_HEIGHT = 76;
+const DEFAULT_GRAPH_HEIGHT = 82;
 const HANDLE_HEIGHT = 34;
 const MAX_TAP_DISTANCE = 10;
 

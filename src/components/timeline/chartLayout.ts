@@ -5,7 +5,7 @@ import { getClockX, type TimeScale } from './timeScale';
 
 /** The chart's measures at scale 1, in points. Lane offsets are from the centre of the track. */
 const MEASURES = {
-  inset: 16,
+  inset: 18,
   trackHeight: 26,
   innerLaneOffset: 24,
   outerLaneOffset: 46,

@@ -1,6 +1,7 @@
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { formatMinuteLabel, type Goal } from '@/stats';
+import { getTeam } from '@/utils/getTeam';
 
 import { getPlayerName } from '../pitch';
 import type { Marker } from './markers';
@@ -19,7 +20,6 @@ export function describeScore({ match }: MatchData, { homeScore, awayScore }: Go
 
 /** What a screen reader says for `marker`: "65', Goal, K. Mbappé, France, France lead 4–1". */
 export function describeMarker(data: MatchData, { event, kind, goal }: Marker): string {
-  const { homeTeam, awayTeam } = data.match;
   const player = findPlayerName(data, event.playerId);
   const parts = [
     formatMinuteLabel(event),
@@ -27,7 +27,7 @@ export function describeMarker(data: MatchData, { event, kind, goal }: Marker): 
     kind === 'substitution' && event.relatedPlayerId !== null
       ? i18n.t('timeline.marker.replaces', { entering: findPlayerName(data, event.relatedPlayerId), player })
       : player,
-    (event.teamId === homeTeam.id ? homeTeam : awayTeam).shortName,
+    getTeam(data.match, event.teamId).shortName,
   ];
   return (goal ? [...parts, describeScore(data, goal)] : parts).join(', ');
 }

@@ -20,6 +20,8 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Shares the width by label length, for labels that would not fit in equal segments. */
+  isProportional?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
+  isProportional = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -42,7 +45,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
             hitSlop={{ top: 6, bottom: 6 }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isProportional ? styles.proportional : styles.equal,
+              isSelected && styles.selected,
+            ]}
           >
             {segment.leading}
             <Text
@@ -70,8 +77,9 @@ const useStyles = createStyles(({ colours }) => ({
     borderColor: colours.border,
     backgroundColor: colours.surface,
   },
+  equal: { flex: 1 },
+  proportional: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,17 +1,12 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useRef } from 'react';
 
 import type { Match } from '@/api/generated';
+import { useGoalListener } from '@/hooks/useGoalListener';
+import { isInPlay } from '@/utils/matchStatus';
 
-/** Plays the success haptic when the score of a match in play goes up while it is open. */
+/** Plays the success haptic for a goal, except when a cached match catches up with its final score. */
 export function useGoalHaptic(match: Match | undefined): void {
-  const previousMatchRef = useRef(match);
-  useEffect(() => {
-    const previous = previousMatchRef.current;
-    previousMatchRef.current = match;
-    if (!match || previous?.id !== match.id || match.status !== 'live') return;
-    if (match.homeScore > previous.homeScore || match.awayScore > previous.awayScore) {
-      void notificationAsync(NotificationFeedbackType.Success);
-    }
-  }, [match]);
+  useGoalListener(match, () => {
+    if (match && isInPlay(match)) void notificationAsync(NotificationFeedbackType.Success);
+  });
 }

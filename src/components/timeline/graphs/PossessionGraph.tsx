@@ -8,7 +8,7 @@ import { smoothPossession } from './smoothPossession';
 import type { GraphProps } from './types';
 
 /** The distance from an even share that reaches the graph's edge, unless the match goes further. */
-const MIN_SHARE_EXTENT = 0.35;
+const MIN_SHARE_EXTENT = 0.3;
 
 /** The smoothed share of the ball: above the baseline while the home team has more of it. */
 export const PossessionGraph = memo(function PossessionGraph({
@@ -28,15 +28,13 @@ export const PossessionGraph = memo(function PossessionGraph({
   );
 
   const curves = periods.map((samples) =>
-    samples.flatMap(({ minute, homeShare }, index): [number, number][] => {
-      const y = middleY - ((homeShare - 0.5) / extent) * (middleY - 4 * scale);
+    samples.map(({ minute, homeShare }, index): [number, number] => {
+      const y = middleY - ((homeShare - 0.5) / extent) * (middleY - 6 * scale);
       const left = getEdgeX(timeScale, 'startMinute', minute);
       const right = getEdgeX(timeScale, 'endMinute', minute);
-      const isFirst = index === 0;
-      const isLast = index === samples.length - 1;
-      const xs =
-        isFirst || isLast ? [...(isFirst ? [left] : []), ...(isLast ? [right] : [])] : [(left + right) / 2];
-      return xs.map((x) => [x, y]);
+      // The curve runs to the outer edges of a period's first and last minutes.
+      if (index === samples.length - 1) return [right, y];
+      return [index === 0 ? left : (left + right) / 2, y];
     }),
   );
   const buildArea = area()

@@ -76,7 +76,7 @@ const EventRow = memo(function EventRow({ data, marker, colours, onSelect }: Eve
         isHome={isHome}
         pillLabel={formatMinuteLabel(event)}
         icon={<MarkerIcon kind={kind} colours={colours} size={goal ? 20 : 17} />}
-        isEmphasised={goal !== undefined}
+        score={goal && `${goal.homeScore}–${goal.awayScore}`}
       />
     </Touchable>
   );
@@ -85,13 +85,15 @@ const EventRow = memo(function EventRow({ data, marker, colours, onSelect }: Eve
 const BreakRow = memo(function BreakRow({ name, homeScore, awayScore }: MatchBreak): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const label = t(`timeline.events.break.${name}`);
+  const score = `${homeScore}–${awayScore}`;
   return (
-    <View accessible style={styles.matchBreak}>
+    <View accessible role="group" aria-label={`${label}, ${score}`} style={styles.matchBreak}>
       <View style={styles.rule} />
       <Text variant="overline" tone="secondaryText">
-        {t(`timeline.events.break.${name}`)}
+        {label}
       </Text>
-      <Figure size={16}>{`${homeScore}–${awayScore}`}</Figure>
+      <Figure size={16}>{score}</Figure>
       <View style={styles.rule} />
     </View>
   );

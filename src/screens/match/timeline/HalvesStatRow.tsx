@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SplitBar } from '@/components/match/StatRow';
 import { Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
+import { createStyles } from '@/context/ThemeContext';
 import type { MatchColours } from '@/hooks/useMatchColours';
 
 import { getStatFormatter } from '@/utils/formatStat';
@@ -12,6 +13,7 @@ import { type MatchStats, type StatName } from '@/utils/teamStats';
 
 export function HalvesHeading({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View style={styles.heading}>
       <Text variant="overline" tone="primary">
@@ -41,6 +43,7 @@ interface HalvesStatRowProps {
 /** One statistic, with the first half on the left and the second on the right. */
 export function HalvesStatRow({ name, firstHalf, secondHalf, colours }: HalvesStatRowProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const label = t(`timeline.stats.${name}`);
   const accessibilityLabel = t('timeline.stats.halvesRow', {
     label,
@@ -56,6 +59,7 @@ export function HalvesStatRow({ name, firstHalf, secondHalf, colours }: HalvesSt
       </Text>
       <View style={styles.halves}>
         <Half name={name} stats={firstHalf} colours={colours} />
+        <View style={styles.divider} />
         <Half name={name} stats={secondHalf} colours={colours} />
       </View>
     </View>
@@ -71,6 +75,7 @@ function Half({
   stats: MatchStats;
   colours: MatchColours;
 }): ReactElement {
+  const styles = useStyles();
   const home = stats.home[name];
   const away = stats.away[name];
   return (
@@ -94,10 +99,11 @@ function Half({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colours }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  halves: { flexDirection: 'row', gap: spacing.xl },
+  halves: { flexDirection: 'row', gap: spacing.md, marginTop: 2 },
+  divider: { width: 1, backgroundColor: colours.neutral },
   half: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { minWidth: 28 },
-});
+}));

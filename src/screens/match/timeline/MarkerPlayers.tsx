@@ -11,6 +11,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { spacing, type Colours } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
+import { getTeam } from '@/utils/getTeam';
 import type { TeamColours } from '@/utils/teamColours';
 
 interface MarkerPlayersProps {
@@ -43,10 +44,9 @@ export function MarkerPlayers({ data, marker, onOpenPlayer }: MarkerPlayersProps
       </>
     );
   }
-  const team = event.teamId === match.homeTeamId ? match.homeTeam : match.awayTeam;
   const detail = goal?.assist
     ? t('timeline.marker.assist', { player: findPlayerName(data, goal.assist.playerId) })
-    : team.name;
+    : getTeam(match, event.teamId).name;
   return <PlayerRow player={player} colours={colours} detail={detail} />;
 }
 

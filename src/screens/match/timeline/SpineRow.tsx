@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MinutePill } from '@/components/match/MinutePill';
-import { Text } from '@/components/ui';
+import { Figure, Text } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 
@@ -12,23 +12,20 @@ interface SpineRowProps {
   icon: ReactNode;
   title: string;
   detail: string;
-  isEmphasised?: boolean;
+  /** The score after a goal, shown across the spine from its scorer. */
+  score?: string;
 }
 
 /** A row around a central line of pills: the home team's on the left, and the away team's on the right. */
-export function SpineRow({
-  isHome,
-  pillLabel,
-  icon,
-  title,
-  detail,
-  isEmphasised = false,
-}: SpineRowProps): ReactElement {
+export function SpineRow({ isHome, pillLabel, icon, title, detail, score }: SpineRowProps): ReactElement {
   const styles = useStyles();
+  const isEmphasised = score !== undefined;
   const align = isHome ? 'right' : 'left';
   return (
     <View style={[styles.row, isHome && styles.reversed]}>
-      <View style={styles.side} />
+      <View style={[styles.side, !isHome && styles.reversed]}>
+        {isEmphasised && <Figure size={19}>{score}</Figure>}
+      </View>
       <View style={styles.spine}>
         <View style={styles.line} />
         <MinutePill label={pillLabel} isSelected={isEmphasised} />

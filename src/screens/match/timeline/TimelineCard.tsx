@@ -55,6 +55,7 @@ const GraphSwitch = memo(function GraphSwitch({ match, graph, onChange }: GraphS
   return (
     <View style={styles.header}>
       <SegmentedControl
+        isProportional
         segments={GRAPH_KINDS.map((kind) => ({ value: kind, label: t(`timeline.graph.${kind}.label`) }))}
         value={graph}
         onChange={onChange}

@@ -1,4 +1,3 @@
-import { joinDetails } from '@/components/pitch';
 import { findPlayerName } from '@/components/timeline/markerDescriptions';
 import type { Marker } from '@/components/timeline/markers';
 import type { MatchData } from '@/hooks/useMatch';
@@ -28,12 +27,7 @@ export function getMarkerLines(
   { event, kind, goal }: Marker,
 ): { title: string; detail: string } {
   const player = findPlayerName(data, event.playerId);
-  if (goal) {
-    return {
-      title: player,
-      detail: joinDetails([`${goal.homeScore}–${goal.awayScore}`, describeGoal(data, goal)]),
-    };
-  }
+  if (goal) return { title: player, detail: describeGoal(data, goal) };
   if (kind === 'substitution' && event.relatedPlayerId !== null) {
     return {
       title: findPlayerName(data, event.relatedPlayerId),

@@ -1,0 +1,97 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { getPeriod, FULL_MATCH_PERIOD } from '@/context/period';
+import { takePendingAction } from '@/hooks/useAccess';
+import { buildCompetition, buildEvent, buildMatch, buildPlayer, MATCH_ID } from '@/testing/builders';
+import { renderHub } from '@/testing/renderHub';
+
+const BASIC_MATCH = buildMatch({ competition: buildCompetition({ coverageLevel: 'basic' }) });
+
+test("the header groups a scorer's goals and marks penalties", async () => {
+  renderHub({
+    players: [buildPlayer()],
+    events: [
+      buildEvent({ type: 'goal', minute: 17 }),
+      buildEvent({ type: 'goal', minute: 46, setPiece: 'penalty' }),
+    ],
+  });
+
+  expect(await screen.findByText("Striker 18', 45+2' (pen)")).toBeOnTheScreen();
+});
+
+test("the header shows the feed's score when the goal events differ", async () => {
+  renderHub({ match: buildMatch({ homeScore: 2, awayScore: 1 }) });
+
+  expect(await screen.findByLabelText('Harbour City 2–1 Moorland Rovers')).toBeOnTheScreen();
+});
+
+test('a locked tab opens Subscribe', async () => {
+  renderHub();
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Build-ups, locked' }));
+
+  expect(await screen.findByText('Subscribe {"feature":"buildUps"}')).toBeOnTheScreen();
+});
+
+test('the action after a purchase opens the tab that was locked', async () => {
+  renderHub();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Build-ups, locked' }));
+
+  act(() => takePendingAction()?.());
+
+  expect(screen.getByRole('tab', { name: /^Build-ups/, includeHiddenElements: true })).toBeSelected();
+});
+
+test('a subscriber opens Second Screen from the header', async () => {
+  renderHub({}, 'full');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Second Screen' }));
+
+  expect(await screen.findByText(`SecondScreen {"matchId":"${MATCH_ID}"}`)).toBeOnTheScreen();
+});
+
+test('the period chosen on Timeline carries over to another tab', async () => {
+  renderHub();
+  fireEvent.press(await screen.findByRole('radio', { name: '2nd half' }));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Chalkboard' }));
+
+  expect(await screen.findByRole('button', { name: "Period: 2nd half, 46' – 90'" })).toBeOnTheScreen();
+});
+
+test('closing the match resets its period', async () => {
+  renderHub();
+  fireEvent.press(await screen.findByRole('radio', { name: '2nd half' }));
+
+  screen.unmount();
+
+  expect(getPeriod(MATCH_ID)).toBe(FULL_MATCH_PERIOD);
+});
+
+test('a basic-coverage match has a notice and no Chalkboard tab', async () => {
+  renderHub({ match: BASIC_MATCH });
+
+  expect(await screen.findByText('Detailed data not available')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Chalkboard' })).toBeNull();
+});
+
+test('a basic-coverage match offers no subscription for build-ups that it lacks', async () => {
+  renderHub({ match: BASIC_MATCH });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Build-ups' }));
+
+  expect(screen.getByText('Detailed data not available')).toBeOnTheScreen();
+});
+
+test('a postponed match says so, without a score', async () => {
+  renderHub({ match: buildMatch({ status: 'postponed' }) });
+
+  expect(await screen.findByText('This match is postponed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Harbour City v Moorland Rovers')).toBeOnTheScreen();
+});
+
+test('a match that the server does not have is reported as not found', async () => {
+  renderHub({ match: buildMatch({ id: 'another-match' }) });
+
+  expect(await screen.findByText('Match not found')).toBeOnTheScreen();
+});
