@@ -25,7 +25,7 @@ export const baseConfig: ExpoConfig = {
     // Without this an iPad refuses Second Screen's landscape lock.
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
-    // Android's manifest cannot tell phones from tablets, so there `applyDefaultOrientation` does this.
+    // Android's manifest cannot tell phones from tablets, so there the orientation service does this.
     infoPlist: {
       UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
       'UISupportedInterfaceOrientations~ipad': [

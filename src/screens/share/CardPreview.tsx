@@ -30,6 +30,7 @@ export function CardPreview({ aspect, cardRef, summary, children }: CardPreviewP
       accessible
       role="img"
       aria-label={summary}
+      testID="share-card"
       onLayout={handleLayout}
       style={[styles.preview, { aspectRatio: width / height }]}
     >
