@@ -2,12 +2,14 @@
 
 import asyncio
 import logging
-from collections.abc import Awaitable, Callable, Coroutine
+from collections.abc import Callable, Coroutine
 from typing import Any, TypeVar
 
 from fastapi_utils.tasks import repeat_every
 
 logger = logging.getLogger(__name__)
+
+STOP_GRACE_SECONDS = 0.5
 
 Result = TypeVar("Result")
 
@@ -15,6 +17,7 @@ Result = TypeVar("Result")
 class Scheduler:
     def __init__(self) -> None:
         self._tasks: set[asyncio.Task[Any]] = set()
+        self._repetitions: set[asyncio.Task[Any]] = set()
         self._is_stopped = False
 
     def start_task(self, coroutine: Coroutine[Any, Any, Result]) -> asyncio.Task[Result]:
@@ -23,7 +26,7 @@ class Scheduler:
         task.add_done_callback(self._tasks.discard)
         return task
 
-    async def repeat_job(self, job: Callable[[], Awaitable[object]], interval_seconds: float) -> None:
+    async def repeat_job(self, job: Callable[[], Coroutine[Any, Any, object]], interval_seconds: float) -> None:
         """Run `job` now and `interval_seconds` after each run. An exception is logged and the repetition continues."""
 
         def log_failure(error: Exception) -> None:
@@ -35,13 +38,18 @@ class Scheduler:
                 raise asyncio.CancelledError
             # repeat_every does not return its task, so the task registers itself for stop().
             if task := asyncio.current_task():
-                self._tasks.add(task)
-            await job()
+                self._repetitions.add(task)
+            await asyncio.shield(self.start_task(job()))
 
         await run_job()
 
     async def stop(self) -> None:
+        """Let running tasks finish briefly first, because cancelling a query leaves its connection unusable."""
         self._is_stopped = True
+        for repetition in self._repetitions:
+            repetition.cancel()
+        if self._tasks:
+            await asyncio.wait(self._tasks, timeout=STOP_GRACE_SECONDS)
         for task in self._tasks:
             task.cancel()
-        await asyncio.gather(*self._tasks, return_exceptions=True)
+        await asyncio.gather(*self._repetitions, *self._tasks, return_exceptions=True)

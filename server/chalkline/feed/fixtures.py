@@ -12,11 +12,10 @@ from chalkline.matches.ingest import (
     apply_delivery,
     create_match_row,
     get_fixture_fields,
-    store_teams,
     update_match_fields,
 )
 from chalkline.matches.models import CompetitionRow, MatchRow, TeamRow
-from chalkline.matches.records import CompetitionRecord, MatchRecord, TeamRecord
+from chalkline.matches.records import CompetitionRecord, MatchRecord
 
 logger = logging.getLogger(__name__)
 
@@ -41,12 +40,10 @@ async def apply_listed_state(session: AsyncSession, match: MatchRow, record: Mat
 async def store_fixtures(
     session: AsyncSession,
     competition: CompetitionRecord,
-    teams: Sequence[TeamRecord],
     records: Sequence[MatchRecord],
     revision: int,
 ) -> None:
     """Add and update the listed matches. Matches that are no longer listed, such as last season's, stay stored."""
-    await store_teams(session, teams)
     team_ids = {team_id for record in records for team_id in (record.home_team_id, record.away_team_id)}
     known_team_ids = set(await session.exec(select(TeamRow.id).where(col(TeamRow.id).in_(team_ids))))
     records_by_id = {record.id: record for record in records}

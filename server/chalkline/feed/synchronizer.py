@@ -6,8 +6,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import replace
 
-from cachetools import TTLCache
-from sqlmodel import select
+from cachetools import LRUCache, TTLCache
+from sqlalchemy import update
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from chalkline.clock import get_current_time
@@ -18,9 +19,9 @@ from chalkline.feed.client import FeedClient, FeedError, FeedNotFoundError
 from chalkline.feed.fixtures import store_competition, store_fixtures
 from chalkline.matches.changes import ChangeWatcher
 from chalkline.matches.enums import MatchStatus
-from chalkline.matches.ingest import MatchDelivery, apply_delivery, begin_ingest
+from chalkline.matches.ingest import MatchDelivery, apply_delivery, begin_ingest, store_teams
 from chalkline.matches.models import MatchRow
-from chalkline.matches.records import CompetitionRecord
+from chalkline.matches.records import CompetitionRecord, MatchRecord, TeamRecord
 from chalkline.scheduling import Scheduler
 
 logger = logging.getLogger(__name__)
@@ -29,6 +30,9 @@ MAX_CATCH_UP_ROUNDS = 3
 # After these retries, a finished match's `lastEventSeq` is taken to be wrong.
 MAX_MISSING_EVENT_RETRIES = 3
 MAX_TRACKED_MATCH_COUNT = 1000
+MAX_TRACKED_FIXTURE_COUNT = 20_000
+# A fixture that equals the last stored one is skipped for this long, then compared with the database again.
+STORED_FIXTURE_LIFETIME_SECONDS = 300
 
 
 class FeedSynchronizer:
@@ -50,6 +54,11 @@ class FeedSynchronizer:
         self._backoffs: dict[str, Backoff] = {}
         self._recent_possession_fetches: TTLCache[str, bool] = TTLCache(
             MAX_TRACKED_MATCH_COUNT, settings.feed_possession_interval_seconds
+        )
+        self._stored_deliveries: LRUCache[str, MatchDelivery] = LRUCache(MAX_TRACKED_MATCH_COUNT)
+        self._stored_competitions: dict[str, tuple[CompetitionRecord, int, list[TeamRecord]]] = {}
+        self._stored_fixtures: TTLCache[str, MatchRecord] = TTLCache(
+            MAX_TRACKED_FIXTURE_COUNT, STORED_FIXTURE_LIFETIME_SECONDS
         )
 
     async def sync_fixtures(self) -> bool:
@@ -87,9 +96,17 @@ class FeedSynchronizer:
         except FeedError as error:
             logger.warning("Competition %r was not updated: %s", competition.id, error)
             return False
-        async with self._open_transaction() as (session, revision):
-            await store_competition(session, competition, sort_index)
-            await store_fixtures(session, competition, teams, records, revision)
+        is_competition_changed = self._stored_competitions.get(competition.id) != (competition, sort_index, teams)
+        if not is_competition_changed:
+            records = [record for record in records if self._stored_fixtures.get(record.id) != record]
+        if is_competition_changed or records:
+            async with self._open_transaction() as (session, revision):
+                if is_competition_changed:
+                    await store_competition(session, competition, sort_index)
+                    await store_teams(session, teams)
+                await store_fixtures(session, competition, records, revision)
+            self._stored_competitions[competition.id] = (competition, sort_index, teams)
+            self._stored_fixtures.update({record.id: record for record in records})
         return True
 
     async def _run_match_sync(self, match_id: str) -> bool:
@@ -126,7 +143,10 @@ class FeedSynchronizer:
 
         # A finished match is not polled again, so it stays due until it is complete.
         is_complete = not (is_finished and missing_part)
-        await self._store_delivery(match_id, delivery, is_complete)
+        if is_finished or delivery != self._stored_deliveries.get(match_id):
+            await self._store_delivery(match_id, delivery, is_complete)
+        else:
+            await self._record_idle_poll(match_id)
         if not is_complete:
             raise FeedError(f"the feed has not delivered {missing_part}")
 
@@ -147,6 +167,11 @@ class FeedSynchronizer:
                 break
         return delivery
 
+    async def _record_idle_poll(self, match_id: str) -> None:
+        statement = update(MatchRow).where(col(MatchRow.id) == match_id)
+        async with self._ingest_lock, self._session_factory.begin() as session:
+            await session.exec(statement.values(feed_synced_at=get_current_time(), is_sync_due=False))
+
     async def _store_delivery(self, match_id: str, delivery: MatchDelivery, is_complete: bool) -> None:
         async with self._open_transaction() as (session, revision):
             match = await session.get_one(MatchRow, match_id)
@@ -160,3 +185,10 @@ class FeedSynchronizer:
             if record := delivery.record:
                 match.feed_event_seq = record.last_event_seq
                 match.synced_signature = record.signature
+        if record and record.status != MatchStatus.FINISHED:
+            # What the next poll delivers when nothing has happened.
+            self._stored_deliveries[match_id] = replace(delivery, events=[], possession=())
+        else:
+            self._stored_deliveries.pop(match_id, None)
+        # The next fixture list is compared with the new signature, even if the list is unchanged.
+        self._stored_fixtures.pop(match_id, None)

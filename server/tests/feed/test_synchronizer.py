@@ -1,6 +1,7 @@
 import pytest
 
-from chalkline.matches.models import MatchRow
+from chalkline.clock import get_current_time
+from chalkline.matches.models import MatchRow, RevisionCounterRow
 from tests.harness.builders import build_player
 from tests.harness.fake_feed import PAGE_SIZE, Fault
 from tests.harness.viewers import get_json, get_update, list_seqs
@@ -182,3 +183,29 @@ async def test_id_with_reserved_characters_reaches_the_feed_intact(feed, sync_fe
     await sync_feed()
 
     assert len((await get_update(client, "a%20b%3Fc%23d"))["events"]) == 1
+
+
+async def test_unchanged_feed_starts_no_ingest(feed, sync_feed, session_factory):
+    async def load_revision():
+        async with session_factory() as session:
+            return (await session.get_one(RevisionCounterRow, 1)).revision
+
+    feed.add_match().deliver_event()
+    await sync_feed()
+    await sync_feed()
+    revision = await load_revision()
+
+    await sync_feed()
+
+    assert await load_revision() == revision
+
+
+async def test_idle_poll_records_its_time(feed, sync_feed, session_factory):
+    feed.add_match()
+    await sync_feed()
+    polled_after = get_current_time()
+
+    await sync_feed()
+
+    async with session_factory() as session:
+        assert (await session.get_one(MatchRow, "m1")).feed_synced_at >= polled_after

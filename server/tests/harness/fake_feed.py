@@ -70,7 +70,7 @@ class FakeFeed:
             case ["competitions", _, "matches"]:
                 records = [match.record for match in list(self.matches.values())]
                 team_ids = {record[side] for record in records for side in ("homeTeamId", "awayTeamId")}
-                return {"teams": [build_team(team_id) for team_id in team_ids], "matches": records}
+                return {"teams": [build_team(team_id) for team_id in sorted(team_ids)], "matches": records}
             case ["matches", match_id] if match_id in self.matches:
                 return {"match": self.matches[match_id].record, "players": self.matches[match_id].players}
             case ["matches", match_id, "events"] if match_id in self.matches:
