@@ -28,7 +28,7 @@ export function InfluenceBreakdown({ figures }: { figures: Figures }): ReactElem
     <View style={styles.rows}>
       {terms.map(({ key, count, weight, points }) => {
         const label = t(`players.breakdown.${key}`);
-        const isPenalty = points < 0;
+        const isNegative = points < 0;
         return (
           <View
             key={key}
@@ -47,13 +47,13 @@ export function InfluenceBreakdown({ figures }: { figures: Figures }): ReactElem
               <View
                 style={[
                   styles.bar,
-                  isPenalty && styles.penaltyBar,
+                  isNegative && styles.negativeBar,
                   { width: `${(100 * Math.abs(points)) / maxPoints}%` },
                 ]}
               />
             </View>
-            <Figure size={16} align="right" tone={isPenalty ? 'danger' : 'text'} style={styles.points}>
-              {isPenalty ? formatNumber(points) : `+${points}`}
+            <Figure size={16} align="right" tone={isNegative ? 'danger' : 'text'} style={styles.points}>
+              {isNegative ? formatNumber(points) : `+${points}`}
             </Figure>
           </View>
         );
@@ -66,9 +66,9 @@ const useStyles = createStyles(({ colours }) => ({
   rows: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexBasis: 140, flexShrink: 1 },
-  formula: { minWidth: 42 },
-  track: { flexGrow: 1, minWidth: spacing.md },
+  formula: { minWidth: 42, flexShrink: 0 },
+  track: { flexGrow: 1, minWidth: spacing.lg },
   bar: { height: 5, borderRadius: radii.full, backgroundColor: colours.primary },
-  penaltyBar: { backgroundColor: colours.danger },
-  points: { minWidth: 32 },
+  negativeBar: { backgroundColor: colours.danger },
+  points: { minWidth: 38, flexShrink: 0 },
 }));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type StyleProp, type TextStyle } from 'react-native';
 
 import { fonts, pitchColours } from '@/config/theme';
+import { applyOpacity } from '@/utils/teamColours';
 
 import { Text } from '../ui';
 
@@ -50,9 +51,13 @@ export function PitchLabel({ text, markScale, align, style }: PitchLabelProps): 
       numberOfLines={1}
       style={[styles.label, size, style]}
     >
-      {text}
+      <NativeText style={styles.backing}>{text}</NativeText>
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ label: { fontFamily: fonts.medium } });
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.medium },
+  // Dims the lines that pass behind a name.
+  backing: { backgroundColor: applyOpacity(pitchColours.grass, 0.55) },
+});

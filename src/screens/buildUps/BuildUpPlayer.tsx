@@ -12,11 +12,16 @@ import {
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { darkTheme, MIN_TOUCH_SIZE, radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import type { BuildUp } from '@/stats';
 
 import { usePlayback } from './usePlayback';
+
+/** A tablet's card is wide, so an upright board would soon push the controls off the screen. */
+const WIDE_MAX_DEPTH_METRES = 56;
+const WIDE_MARK_SCALE = 1.15;
 
 interface BuildUpPlayerProps {
   data: MatchData;
@@ -38,6 +43,9 @@ export function BuildUpPlayer({
   const styles = useStyles();
   const { playersById } = data;
   const colours = useMatchColours(data.match, darkTheme);
+  const pitchOptions = useIsWide()
+    ? { ...getBuildUpView(buildUp, WIDE_MAX_DEPTH_METRES), markScale: WIDE_MARK_SCALE }
+    : getBuildUpView(buildUp);
   const steps = listBuildUpSteps(buildUp);
   const { playedSteps, stepIndex, showStep } = usePlayback({
     stepCount: steps.length,
@@ -51,7 +59,7 @@ export function BuildUpPlayer({
 
   return (
     <>
-      <PitchFrame {...getBuildUpView(buildUp)}>
+      <PitchFrame {...pitchOptions}>
         {(projection) => (
           <BuildUpBoard
             buildUp={buildUp}

@@ -58,7 +58,7 @@ export function PassCombinations({
                   <PlayerDisc shirtNumber={second.shirtNumber} colours={colours} size={DISC_SIZE} />
                 </View>
                 <View style={styles.labels}>
-                  <Text variant="bodyStrong" numberOfLines={1}>
+                  <Text variant="bodyStrong" numberOfLines={2}>
                     {t('players.network.pairTitle', names)}
                   </Text>
                   <Text variant="small" tone="secondaryText" numberOfLines={1}>

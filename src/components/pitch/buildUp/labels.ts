@@ -10,6 +10,7 @@ import { findPlayer, type PlayersById } from './steps';
 export const BADGE_WIDTH = 15;
 export const BADGE_GAP = 4;
 const DISC_MARGIN = 4;
+const EDGE_MARGIN = 6;
 const LINE_SAMPLE_RADIUS = 1.5;
 /** A label that covers more than this area, at `markScale` 1, drops its name and keeps its step number. */
 const MAX_COVERED_AREA = 70;
@@ -65,8 +66,10 @@ export function layOutStepLabels(
   const solids = discs.map((disc) => getSquareAround(disc, disc.radius + markScale));
   const sumOverlaps = (frame: Rectangle, obstacles: Rectangle[]): number =>
     obstacles.reduce((sum, obstacle) => sum + getOverlapArea(frame, obstacle), 0);
+  const margin = EDGE_MARGIN * markScale;
+  const bounds = { x: margin, y: 0, width: width - 2 * margin, height };
   const getCost = ({ frame }: StepLabel): number => {
-    const outsideArea = frame.width * frame.height - getOverlapArea(frame, { x: 0, y: 0, width, height });
+    const outsideArea = frame.width * frame.height - getOverlapArea(frame, bounds);
     return Math.round(
       (sumOverlaps(frame, lineSamples) + 5 * (sumOverlaps(frame, solids) + outsideArea)) / markScale ** 2,
     );

@@ -11,7 +11,7 @@ const ARROW_GAP = 2;
 /** A ball that lands within this many radii of either disc is drawn straight to the next. */
 const SNAP_RADII = 2.6;
 const MIN_DEPTH_METRES = 32;
-/** A deeper move would be too tall upright, and is drawn on the whole pitch. */
+/** The deepest upright view that fits a phone's screen. */
 const MAX_UPRIGHT_DEPTH_METRES = 88;
 
 /** One player's consecutive events at about the same point. */
@@ -40,13 +40,14 @@ export interface BuildUpLayout {
   paths: StepPath[];
 }
 
-/** Returns the view that shows the whole of `buildUp` at the largest scale. */
-export function getBuildUpView(buildUp: BuildUp): Pick<PitchOptions, 'view' | 'depthMetres'> {
+/** Returns the view that shows the whole of `buildUp` at the largest scale. A deeper move lies on the whole pitch. */
+export function getBuildUpView(
+  buildUp: BuildUp,
+  maxDepthMetres = MAX_UPRIGHT_DEPTH_METRES,
+): Pick<PitchOptions, 'view' | 'depthMetres'> {
   const points = listBuildUpSteps(buildUp).flatMap((event) => [event, getEndPoint(event) ?? event]);
   const depthMetres = getDepthMetres(points, MIN_DEPTH_METRES);
-  return depthMetres > MAX_UPRIGHT_DEPTH_METRES
-    ? { view: 'horizontal' }
-    : { view: 'attackingEnd', depthMetres };
+  return depthMetres > maxDepthMetres ? { view: 'horizontal' } : { view: 'attackingEnd', depthMetres };
 }
 
 function layOutDiscs(steps: readonly AnalyzedEvent[], projection: PitchProjection): StepDisc[] {

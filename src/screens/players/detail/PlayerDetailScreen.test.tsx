@@ -30,7 +30,7 @@ async function renderPlayer(playerId: string, tier: Tier = 'full') {
 it('shows the counts', async () => {
   await renderPlayer('home-9');
 
-  expect(screen.getByLabelText('Passes · 0%: 0 of 1')).toBeVisible();
+  expect(screen.getByLabelText('Passes 0%: 0 of 1')).toBeVisible();
   expect(screen.getByLabelText('On target: 1 of 1')).toBeVisible();
 });
 
