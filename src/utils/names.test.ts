@@ -1,4 +1,6 @@
-import { abbreviateName, getSurname } from './names';
+import { buildPlayer } from '@/testing/builders';
+
+import { abbreviateName, getShortName, getSurname } from './names';
 
 test.each([
   ['France', 'FRA'],
@@ -20,4 +22,18 @@ test.each([
   ['Isco', 'Isco'],
 ])('the surname of %s is %s', (name, expected) => {
   expect(getSurname(name)).toBe(expected);
+});
+
+describe('getShortName', () => {
+  const player = buildPlayer({ id: 'a', name: 'D. Silva' });
+
+  it('keeps the full name when a team-mate shares the surname', () => {
+    expect(getShortName(player, [player, buildPlayer({ id: 'b', name: 'B. Silva' })])).toBe('D. Silva');
+  });
+
+  it('gives the surname when only an opponent shares it', () => {
+    expect(getShortName(player, [player, buildPlayer({ id: 'b', name: 'B. Silva', teamId: 'away' })])).toBe(
+      'Silva',
+    );
+  });
 });

@@ -1,3 +1,5 @@
+import type { Player } from '@/api/generated';
+
 const ABBREVIATION_LENGTH = 3;
 /** A first word this short, such as Man, Real or West, is shared by many clubs. */
 const MAX_PREFIX_LENGTH = 4;
@@ -20,4 +22,13 @@ export function abbreviateName(name: string): string {
 /** The name without its initials or first word: "L. Modrić" gives Modrić, "Kevin De Bruyne" De Bruyne. */
 export function getSurname(playerName: string): string {
   return playerName.replace(/^(?:(?:\S+\.\s+)+|\S+\s+)(?=\S)/, '');
+}
+
+/** The surname, or the full name when one of `players` in the same team shares it. */
+export function getShortName(player: Player, players: Iterable<Player>): string {
+  const surname = getSurname(player.name);
+  const isShared = [...players].some(
+    (other) => other.id !== player.id && other.teamId === player.teamId && getSurname(other.name) === surname,
+  );
+  return isShared ? player.name : surname;
 }

@@ -68,7 +68,7 @@ const useStyles = createStyles(({ colours }) => ({
   label: { flexBasis: 140, flexShrink: 1 },
   formula: { minWidth: 42, flexShrink: 0 },
   track: { flexGrow: 1, minWidth: spacing.lg },
-  bar: { height: 5, borderRadius: radii.full, backgroundColor: colours.primary },
+  bar: { height: 5, minWidth: 5, borderRadius: radii.full, backgroundColor: colours.primary },
   negativeBar: { backgroundColor: colours.danger },
   points: { minWidth: 38, flexShrink: 0 },
 }));

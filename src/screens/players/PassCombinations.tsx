@@ -7,7 +7,7 @@ import { Card, Figure, Icon, SectionHeading, Text, Touchable } from '@/component
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import type { PassCombination } from '@/stats';
-import { getSurname } from '@/utils/names';
+import { getShortName } from '@/utils/names';
 import type { TeamColours } from '@/utils/teamColours';
 
 const MAX_ROW_COUNT = 5;
@@ -28,6 +28,7 @@ export function PassCombinations({
   const { t } = useTranslation();
   const styles = useStyles();
   if (combinations.length === 0) return null;
+  const teamPlayers = new Set(combinations.flatMap(({ players }) => players));
   return (
     <>
       <SectionHeading
@@ -38,7 +39,10 @@ export function PassCombinations({
         {combinations
           .slice(0, MAX_ROW_COUNT)
           .map(({ players: [first, second], passCount, firstToSecondCount }) => {
-            const names = { first: getSurname(first.name), second: getSurname(second.name) };
+            const names = {
+              first: getShortName(first, teamPlayers),
+              second: getShortName(second, teamPlayers),
+            };
             return (
               <Touchable
                 key={`${first.id}-${second.id}`}

@@ -61,7 +61,7 @@ export function TeamShape({
     );
 
   const isNetwork = view === 'passNetwork';
-  // Upright, a phone gives the links half as much room again.
+  // Upright, a phone gives the links 50% more room.
   const pitchView = isNetwork && !isWide ? 'vertical' : 'horizontal';
   const textKey = isNetwork ? 'players.network' : 'players.shape';
   return (

@@ -1,11 +1,9 @@
-import { getSurname } from '@/utils/names';
-
 import { getDistance, moveToward } from '../paths';
 import { estimateLabelWidth, LABEL_HEIGHT } from '../PitchLabel';
 import type { PitchProjection, Rectangle } from '../projection';
 import { getOverlapArea, getSquareAround } from '../rectangles';
 import type { BuildUpLayout, Segment, StepDisc } from './layout';
-import { findPlayer, type PlayersById } from './steps';
+import { findShortName, type PlayersById } from './steps';
 
 export const BADGE_WIDTH = 15;
 export const BADGE_GAP = 4;
@@ -81,11 +79,8 @@ export function layOutStepLabels(
 
   const labelsByDisc = new Map<StepDisc, StepLabel>();
   for (const disc of [...discs].reverse()) {
-    const player = findPlayer(playersById, disc.event.playerId);
-    const name = player ? getSurname(player.name) : null;
-    const isNamed = [...labelsByDisc].some(
-      ([other, label]) => label.name && other.event.playerId === player?.id,
-    );
+    const name = findShortName(playersById, disc.event.playerId);
+    const isNamed = [...labelsByDisc.values()].some((label) => label.name === name);
     const named = findBest(disc, isNamed ? null : name);
     const { label } = named.cost <= MAX_COVERED_AREA ? named : findBest(disc, null);
     labelsByDisc.set(disc, label);

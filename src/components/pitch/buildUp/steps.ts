@@ -1,7 +1,7 @@
 import type { Player } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { getGoalDistanceMetres, isShot, type AnalyzedEvent, type BuildUp } from '@/stats';
-import { getSurname } from '@/utils/names';
+import { getShortName } from '@/utils/names';
 
 import { formatExpectedGoals, joinDetails } from '../descriptions';
 
@@ -21,10 +21,19 @@ export function findPlayer(playersById: PlayersById, playerId: string | null): P
   return playerId === null ? undefined : playersById.get(playerId);
 }
 
-function describePass({ type, setPiece, outcome }: AnalyzedEvent, name: string, receiver?: Player): string {
+export function findShortName(playersById: PlayersById, playerId: string | null): string | null {
+  const player = findPlayer(playersById, playerId);
+  return player ? getShortName(player, playersById.values()) : null;
+}
+
+function describePass(
+  { type, setPiece, outcome }: AnalyzedEvent,
+  name: string,
+  receiver: string | null,
+): string {
   const kind = setPiece && setPiece !== 'penalty' ? setPiece : type === 'cross' ? 'cross' : 'pass';
   return receiver && outcome === 'success'
-    ? i18n.t(`buildUps.step.received.${kind}`, { name, receiver: getSurname(receiver.name) })
+    ? i18n.t(`buildUps.step.received.${kind}`, { name, receiver })
     : i18n.t(`buildUps.step.played.${kind}`, { name });
 }
 
@@ -37,8 +46,7 @@ function describeGoal(goal: AnalyzedEvent, name: string): string {
 
 /** Says what happens in one step: "Mandžukić finds Vida". */
 export function describeBuildUpStep(event: AnalyzedEvent, playersById: PlayersById): string {
-  const player = findPlayer(playersById, event.playerId);
-  const name = player ? getSurname(player.name) : i18n.t('buildUps.unknownPlayer');
+  const name = findShortName(playersById, event.playerId) ?? i18n.t('buildUps.unknownPlayer');
   if (event.type === 'goal') return describeGoal(event, name);
   if (isShot(event)) return i18n.t('buildUps.step.shot', { name });
   const isWon = event.outcome === 'success';
@@ -52,7 +60,7 @@ export function describeBuildUpStep(event: AnalyzedEvent, playersById: PlayersBy
     case 'foul':
       return i18n.t(`buildUps.step.${event.type}`, { name });
     default:
-      return describePass(event, name, findPlayer(playersById, event.receiverId));
+      return describePass(event, name, findShortName(playersById, event.receiverId));
   }
 }
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, pitchColours, radii } from '@/config/theme';
-import { getSurname } from '@/utils/names';
 import type { TeamColours } from '@/utils/teamColours';
 
 import { PlayerDisc } from '../../match/PlayerDisc';
@@ -31,8 +30,7 @@ export function PlayerMarker({
   reveal,
   onPress,
 }: PlayerMarkerProps): ReactElement {
-  const { player, radius } = node;
-  const surname = getSurname(player.name);
+  const { player, name, radius } = node;
   const ringWidth = RING_WIDTH * markScale;
   const disc = (
     <View style={[styles.edge, { borderWidth: ringWidth, margin: -ringWidth }, hasRing && styles.ring]}>
@@ -41,14 +39,14 @@ export function PlayerMarker({
   );
   const discFrame = { left: node.x - radius, top: node.y - radius, opacity: reveal };
   const labelFrame = {
-    left: node.x - (getLabelFrameWidth(surname) * markScale) / 2,
+    left: node.x - (getLabelFrameWidth(name) * markScale) / 2,
     top: node.y + radius + markScale,
     opacity: reveal,
   };
   return (
     <>
       <View aria-hidden style={[styles.label, labelFrame]}>
-        <PitchLabel text={surname} markScale={markScale} align="center" />
+        <PitchLabel text={name} markScale={markScale} align="center" />
       </View>
       {onPress ? (
         <Touchable

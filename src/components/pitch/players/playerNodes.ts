@@ -1,6 +1,6 @@
 import type { Player } from '@/api/generated';
 import type { AveragePosition } from '@/stats';
-import { getSurname } from '@/utils/names';
+import { getShortName } from '@/utils/names';
 
 import { estimateLabelWidth, LABEL_HEIGHT } from '../PitchLabel';
 import type { PitchProjection, Point } from '../projection';
@@ -12,6 +12,7 @@ const NODE_GAP = 3;
 /** A player's disc, with its centre in layout pixels. */
 export interface PlayerNode extends Point {
   player: Player;
+  name: string;
   radius: number;
   /** What the size of the disc shows. */
   value: number;
@@ -25,21 +26,24 @@ export function layOutPlayerNodes(
   projection: PitchProjection,
 ): PlayerNode[] {
   const { project, markScale } = projection;
-  const maxValue = Math.max(...positions.map(({ player }) => getValue(player)), 1);
+  const players = positions.map(({ player }) => player);
+  const maxValue = Math.max(...players.map(getValue), 1);
   const frames = positions.map((position) => {
     const { player } = position;
     const value = getValue(player);
     const radius = (MIN_RADIUS + ((maxRadius - MIN_RADIUS) * Math.max(value, 0)) / maxValue) * markScale;
     const centre = project(position);
-    const labelWidth = estimateLabelWidth(getSurname(player.name)) * markScale;
+    const name = getShortName(player, players);
+    const labelWidth = estimateLabelWidth(name) * markScale;
     const width = Math.max(2 * radius, labelWidth) + NODE_GAP * markScale;
     const height = 2 * radius + (LABEL_HEIGHT + NODE_GAP / 2) * markScale;
-    return { x: centre.x - width / 2, y: centre.y - radius, width, height, player, radius, value };
+    return { x: centre.x - width / 2, y: centre.y - radius, width, height, player, name, radius, value };
   });
-  return separateRectangles(frames, projection).map(({ x, y, width, player, radius, value }) => ({
+  return separateRectangles(frames, projection).map(({ x, y, width, player, name, radius, value }) => ({
     x: x + width / 2,
     y: y + radius,
     player,
+    name,
     radius,
     value,
   }));

@@ -6,6 +6,9 @@ import { Card, Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { Figures } from '@/stats';
 
+/** A longer ratio needs smaller figures on a small phone. */
+const MAX_TWO_DIGIT_COUNT = 99;
+
 /** A value, or a pair of how many succeeded and how many there were. */
 type CountValue = number | string | readonly [number, number];
 
@@ -68,7 +71,11 @@ function Count({ label, value }: { label: string; value: CountValue }): ReactEle
       aria-label={t('players.counts.label', { label, value: spokenValue })}
       style={styles.count}
     >
-      <Figure size={22} numberOfLines={1} tone={isRatio || Number(part) > 0 ? 'text' : 'secondaryText'}>
+      <Figure
+        size={total > MAX_TWO_DIGIT_COUNT ? 19 : 22}
+        numberOfLines={1}
+        tone={isRatio || Number(part) > 0 ? 'text' : 'secondaryText'}
+      >
         {isRatio ? `${part}/${total}` : part}
       </Figure>
       <Text variant="small" tone="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
