@@ -2,6 +2,7 @@ import { BufferSource, Input, MP4 } from 'mediabunny';
 
 import { enterAirplaneMode } from './support/airplaneMode';
 import { openChalkboard, selectPeriodPreset } from './support/chalkboard';
+import { readCachedEvents } from './support/deviceCache';
 import { expect, FULL_ACCESS, NETWORK_ERROR, test } from './support/fixtures';
 import {
   breakVideoEncoder,
@@ -70,9 +71,15 @@ test.describe('from the shots chalkboard', () => {
 
   test('an image is exported after a cold start offline', async ({ page, allowConsoleMessage }) => {
     allowConsoleMessage(NETWORK_ERROR);
+    await expect.poll(() => readCachedEvents(page, 'showcase')).toBeDefined();
     await enterAirplaneMode(page);
     await page.reload();
-    await expect(page.getByText(/^Offline – last updated/).last()).toBeVisible();
+    await expect(
+      page
+        .getByText(/^Offline – last updated/)
+        .filter({ visible: true })
+        .last(),
+    ).toBeVisible();
     await openComposer(page);
     await selectOption(page, '16:9');
     expect(readImageSize((await shareFile(page)).content)).toEqual({ width: 1920, height: 1080 });

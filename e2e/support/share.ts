@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect } from './fixtures';
 
-/** Rendering takes about 20 seconds on an idle machine. */
+/** The browser captures and encodes every frame in software. */
 export const VIDEO_TIMEOUT_MS = 300_000;
 
 /** Taps the current screen's Share button, and returns the card's preview. */
