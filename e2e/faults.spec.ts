@@ -22,6 +22,7 @@ const LIVE_MATCH: MatchSpec = {
 
 const test = sharedTest.extend<{ sockets: SocketProxy }, { stack: IsolatedStack }>({
   stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const stack = new IsolatedStack();
       await stack.start();
