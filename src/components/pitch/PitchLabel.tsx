@@ -8,7 +8,7 @@ import { Text } from '../ui';
 
 const FONT_SIZE = 11;
 export const LABEL_HEIGHT = 14;
-const MAX_LABEL_WIDTH = 92;
+const MAX_LABEL_WIDTH = 97;
 const LATIN_CHARACTER_WIDTH = 6.6;
 /** Characters from here on, such as Han and Hangul, are as wide as the font size. */
 const FIRST_WIDE_CHARACTER = '\u2e80';
@@ -26,7 +26,7 @@ export function estimateLabelWidth(text: string): number {
 
 /** The width to give a label's view: its estimate, with room for wide letters. */
 export function getLabelFrameWidth(text: string): number {
-  return Math.min(estimateLabelWidth(text) * 1.35, MAX_LABEL_WIDTH + LATIN_CHARACTER_WIDTH);
+  return Math.min(estimateLabelWidth(text) * 1.35, MAX_LABEL_WIDTH);
 }
 
 interface PitchLabelProps {
