@@ -16,7 +16,7 @@ import { getEdgeX, getRangeBounds, type TimeScale } from './timeScale';
 
 const LABEL_STEP_MINUTES = 15;
 const LABEL_BOX_WIDTH = 64;
-const PILL_WIDTH = 27;
+const PILL_WIDTH = 29;
 const MERGED_PILL_WIDTH = 62;
 const TEAM_LABEL_WIDTH = 24;
 

@@ -17,10 +17,11 @@ export function Score({ match, size }: { match: Match; size: number }): ReactEle
       }
       size={size}
       isBold
+      allowFontScaling={false}
       numberOfLines={1}
     >
       {!isPostponed && homeScore}
-      <Figure size={size} tone="tintedText">
+      <Figure size={size} tone="tintedText" allowFontScaling={false}>
         {' – '}
       </Figure>
       {!isPostponed && awayScore}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MinutePill } from '@/components/match/MinutePill';
+import { describeOutcome } from '@/components/pitch';
 import { describeScore } from '@/components/timeline/markerDescriptions';
 import { MarkerIcon } from '@/components/timeline/MarkerIcon';
 import { isKeyMarker, type Marker } from '@/components/timeline/markers';
@@ -34,6 +35,8 @@ export function MarkerSheet({ data, markers, marker, onSelect }: MarkerSheetProp
   const colours = useMatchColours(match);
   const { event, kind, goal, isHome } = marker;
   const hasFullCoverage = match.competition.coverageLevel === 'full';
+  const penaltyOutcome = kind === 'missedPenalty' ? describeOutcome(event) : null;
+  const detail = goal ? describeScore(data, goal) : penaltyOutcome;
   const player = data.playersById.get(event.playerId ?? '');
 
   // A sheet opened on a shot tick steps through the shots too; any other steps through key events only.
@@ -60,9 +63,9 @@ export function MarkerSheet({ data, markers, marker, onSelect }: MarkerSheetProp
           <Text role="heading" variant="heading">
             {t(`timeline.kind.${kind}`)}
           </Text>
-          {goal && (
+          {detail !== null && (
             <Text variant="caption" tone="secondaryText" numberOfLines={1}>
-              {describeScore(data, goal)}
+              {detail}
             </Text>
           )}
           {!isOnBall(event) && (

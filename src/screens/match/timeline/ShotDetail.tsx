@@ -52,7 +52,7 @@ export function ShotDetail({
       <View aria-hidden style={styles.pitch}>
         <PitchFrame
           view="attackingEnd"
-          markScale={1}
+          markScale={0.8}
           depthMetres={getDepthMetres(assist ? [shot, assist] : [shot])}
         >
           {(projection) => (

@@ -22,14 +22,14 @@ interface TimelineCardProps {
   onSelectMarker: (eventId: string) => void;
 }
 
-export function TimelineCard(props: TimelineCardProps): ReactElement {
+export const TimelineCard = memo(function TimelineCard(props: TimelineCardProps): ReactElement {
   const { match } = props.data;
   const isWide = useIsWide();
   const [graph, setGraph] = useState<GraphKind>('possession');
   const [{ width }, handleLayout] = useLayoutSize();
   const hasFullCoverage = match.competition.coverageLevel === 'full';
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !hasFullCoverage && styles.bandOnly]}>
       {hasFullCoverage && <GraphSwitch match={match} graph={graph} onChange={setGraph} />}
       <View testID="timeline-chart" onLayout={handleLayout}>
         <InteractiveTimeline
@@ -41,7 +41,7 @@ export function TimelineCard(props: TimelineCardProps): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 interface GraphSwitchProps {
   match: Match;
@@ -71,6 +71,7 @@ const GraphSwitch = memo(function GraphSwitch({ match, graph, onChange }: GraphS
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingTop: 6, paddingBottom: 10 },
+  bandOnly: { paddingTop: spacing.ms },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms, paddingLeft: 6, paddingRight: 14 },
   segments: { flex: 1, borderWidth: 0 },
 });
