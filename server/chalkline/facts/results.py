@@ -1,20 +1,19 @@
 """Earlier results. A pre-match needs dozens, so they are read as a few columns and not as snapshots."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import NamedTuple
 
 import sqlalchemy
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from chalkline.clock import get_current_time
 from chalkline.facts.schemas import MatchResult
 from chalkline.matches.enums import MatchStatus
 from chalkline.matches.models import MatchRow
 from chalkline.matches.snapshots import load_past_states
 
 # With `status = 'finished'`, SQLite walks the status index over every stored result in place of the team indexes.
-UNFINISHED_STATUSES = [status for status in MatchStatus if status != MatchStatus.FINISHED]
+IS_FINISHED = col(MatchRow.status).not_in([status for status in MatchStatus if status != MatchStatus.FINISHED])
 
 
 class TeamScore(NamedTuple):
@@ -57,16 +56,13 @@ async def load_results(
     """Return the matches that meet `condition` and had finished `delay_seconds` ago, newest first."""
     statement = (
         sqlalchemy.select(*(getattr(MatchRow, name) for name in StoredResult._fields))
-        .where(condition, col(MatchRow.status).not_in(UNFINISHED_STATUSES))
+        .where(condition, IS_FINISHED)
         .order_by(col(MatchRow.kickoff_utc).desc())
         .limit(limit)
     )
     connection = await session.connection()
     results = [StoredResult(*row) for row in await connection.execute(statement)]
-    if not delay_seconds:
-        return results
-    instant = get_current_time() - timedelta(seconds=delay_seconds)
-    past_states = await load_past_states(session, [result.id for result in results], instant)
+    past_states = await load_past_states(session, [result.id for result in results], delay_seconds)
     delayed_results = []
     for result in results:
         state = past_states.get(result.id)

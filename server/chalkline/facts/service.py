@@ -2,12 +2,13 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from datetime import datetime
 
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from chalkline.facts.results import StoredResult, TeamScore, load_results
+from chalkline.facts.results import IS_FINISHED, StoredResult, TeamScore, load_results
 from chalkline.facts.rules import find_shared_meeting_facts, find_team_facts, find_team_meeting_facts
 from chalkline.facts.schemas import FormResult, HeadToHead, MatchResult, PreMatch, PreMatchFact
 from chalkline.matches.models import MatchRow, TeamRow
@@ -21,8 +22,20 @@ LISTED_MEETING_COUNT = 5
 TEAM_HISTORY_LENGTH = 24
 
 
-def involves_team(team_id: str) -> ColumnElement[bool]:
-    return or_(MatchRow.home_team_id == team_id, MatchRow.away_team_id == team_id)
+def is_recent_game(team_id: str, before: datetime) -> ColumnElement[bool]:
+    """Limiting home and away games separately reads each index only as far back as is needed."""
+    return or_(
+        *(
+            col(MatchRow.id).in_(
+                select(MatchRow.id)
+                .where(team_column == team_id, MatchRow.kickoff_utc < before, IS_FINISHED)
+                .order_by(col(MatchRow.kickoff_utc).desc())
+                .limit(TEAM_HISTORY_LENGTH)
+                .correlate(None)
+            )
+            for team_column in (col(MatchRow.home_team_id), col(MatchRow.away_team_id))
+        )
+    )
 
 
 def is_fixture(home_team_id: str, away_team_id: str) -> ColumnElement[bool]:
@@ -36,8 +49,9 @@ def list_team_scores(results: Sequence[StoredResult], team_id: str) -> list[Team
 async def load_form(session: AsyncSession, results: Sequence[StoredResult], team_id: str) -> list[FormResult]:
     recent_results = results[:FORM_LENGTH]
     opponent_ids = [result.get_opponent_id(team_id) for result in recent_results]
-    opponent_rows = await session.exec(select(TeamRow).where(col(TeamRow.id).in_(opponent_ids)))
-    opponents = {row.id: Team.model_validate(row) for row in opponent_rows}
+    columns = select(TeamRow.id, TeamRow.name, TeamRow.short_name, TeamRow.colour_hex)
+    opponents = map(Team.model_validate, await session.exec(columns.where(col(TeamRow.id).in_(opponent_ids))))
+    opponents_by_id = {opponent.id: opponent for opponent in opponents}
     form = []
     for result in reversed(recent_results):
         score = result.get_team_score(team_id)
@@ -45,7 +59,7 @@ async def load_form(session: AsyncSession, results: Sequence[StoredResult], team
             FormResult(
                 match_id=result.id,
                 kickoff_utc=result.kickoff_utc,
-                opponent=opponents[result.get_opponent_id(team_id)],
+                opponent=opponents_by_id[result.get_opponent_id(team_id)],
                 result=score.result,
                 **score._asdict(),
             )
@@ -94,8 +108,12 @@ async def load_pre_match(session: AsyncSession, match_id: str, delay_seconds: in
     is_earlier = col(MatchRow.kickoff_utc) < match.kickoff_utc
     is_meeting = is_fixture(home_id, away_id) | is_fixture(away_id, home_id)
 
-    home_results = await load_results(session, is_earlier & involves_team(home_id), TEAM_HISTORY_LENGTH, delay_seconds)
-    away_results = await load_results(session, is_earlier & involves_team(away_id), TEAM_HISTORY_LENGTH, delay_seconds)
+    home_results = await load_results(
+        session, is_recent_game(home_id, match.kickoff_utc), TEAM_HISTORY_LENGTH, delay_seconds
+    )
+    away_results = await load_results(
+        session, is_recent_game(away_id, match.kickoff_utc), TEAM_HISTORY_LENGTH, delay_seconds
+    )
     meetings = await load_results(session, is_earlier & is_meeting, None, delay_seconds)
     return PreMatch(
         home_form=await load_form(session, home_results, home_id),

@@ -73,6 +73,7 @@ class MatchRow(MatchState, table=True):
         Index(None, "competition_id", "kickoff_utc"),
         Index(None, "home_team_id", "kickoff_utc"),
         Index(None, "away_team_id", "kickoff_utc"),
+        Index(None, "home_team_id", "away_team_id", "kickoff_utc"),
         Index(None, "status", "kickoff_utc"),
         Index(None, "is_sync_due", "kickoff_utc"),
     )

@@ -1,11 +1,11 @@
-"""Reads matches as they were `delay_seconds` ago. Every response that holds a match is built from a snapshot."""
+"""Reads matches as they were `delay_seconds` ago. Every response that holds a match is built here."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from pydantic import TypeAdapter
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import defer, joinedload
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -71,9 +71,12 @@ def build_match(row: MatchRow, state: MatchState) -> Match:
 
 
 async def load_past_states(
-    session: AsyncSession, match_ids: Sequence[str], instant: datetime
+    session: AsyncSession, match_ids: Sequence[str], delay_seconds: int
 ) -> dict[str, PastMatchStateRow]:
-    """Return the state at `instant` of each of `match_ids` that has changed since."""
+    """Return the state `delay_seconds` ago of each of `match_ids` that has changed since."""
+    if not delay_seconds:
+        return {}
+    instant = get_current_time() - timedelta(seconds=delay_seconds)
     first_replaced = (
         select(PastMatchStateRow.match_id, func.min(PastMatchStateRow.revision).label("revision"))
         .where(col(PastMatchStateRow.match_id).in_(match_ids), PastMatchStateRow.replaced_at > instant)
@@ -86,35 +89,34 @@ async def load_past_states(
     return {state.match_id: state for state in await session.exec(statement)}
 
 
-async def load_snapshots(
+async def load_rows(
     session: AsyncSession, statement: SelectOfScalar[MatchRow], delay_seconds: int
-) -> list[MatchSnapshot]:
+) -> list[tuple[MatchRow, PastMatchStateRow | None]]:
+    """Return each match with the state that it had `delay_seconds` ago, or None when that is its current state."""
     rows = (await session.exec(statement.options(joinedload("*")))).all()
-    delay = timedelta(seconds=delay_seconds)
     # Past states are read after the rows. In the other order, a change between the two reads would not be held back.
-    past_states = await load_past_states(session, [row.id for row in rows], get_current_time() - delay) if delay else {}
-    snapshots = []
-    for row in rows:
-        past_state = past_states.get(row.id)
-        state = past_state or row
-        snapshots.append(
-            MatchSnapshot(
-                match=build_match(row, state),
-                home_share_by_minute=state.home_share_by_minute,
-                is_backfilled=row.is_backfilled,
-                expires_at=past_state.replaced_at + delay if past_state else None,
-            )
-        )
-    return snapshots
+    past_states = await load_past_states(session, [row.id for row in rows], delay_seconds)
+    return [(row, past_states.get(row.id)) for row in rows]
 
 
 async def load_matches(session: AsyncSession, statement: SelectOfScalar[MatchRow], delay_seconds: int) -> list[Match]:
-    return [snapshot.match for snapshot in await load_snapshots(session, statement, delay_seconds)]
+    without_possession = statement.options(defer(MatchRow.home_share_by_minute))  # type: ignore[arg-type]
+    rows = await load_rows(session, without_possession, delay_seconds)
+    return [build_match(row, past_state or row) for row, past_state in rows]
 
 
 async def load_snapshot(session: AsyncSession, match_id: str, delay_seconds: int) -> MatchSnapshot | None:
-    snapshots = await load_snapshots(session, select(MatchRow).where(MatchRow.id == match_id), delay_seconds)
-    return snapshots[0] if snapshots else None
+    rows = await load_rows(session, select(MatchRow).where(MatchRow.id == match_id), delay_seconds)
+    if not rows:
+        return None
+    [(row, past_state)] = rows
+    state = past_state or row
+    return MatchSnapshot(
+        match=build_match(row, state),
+        home_share_by_minute=state.home_share_by_minute,
+        is_backfilled=row.is_backfilled,
+        expires_at=past_state.replaced_at + timedelta(seconds=delay_seconds) if past_state else None,
+    )
 
 
 async def serialize_update(session: AsyncSession, snapshot: MatchSnapshot, after_seq: int) -> bytes:

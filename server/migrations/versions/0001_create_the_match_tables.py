@@ -99,6 +99,11 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("matches", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_matches_home_team_id_away_team_id_kickoff_utc"),
+            ["home_team_id", "away_team_id", "kickoff_utc"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_matches_away_team_id_kickoff_utc"), ["away_team_id", "kickoff_utc"], unique=False
         )
         batch_op.create_index(
@@ -213,6 +218,7 @@ def downgrade() -> None:
     op.drop_table("lineup_players")
     op.drop_table("events")
     with op.batch_alter_table("matches", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_matches_home_team_id_away_team_id_kickoff_utc"))
         batch_op.drop_index(batch_op.f("ix_matches_status_kickoff_utc"))
         batch_op.drop_index(batch_op.f("ix_matches_revision"))
         batch_op.drop_index(batch_op.f("ix_matches_kickoff_utc"))
