@@ -1,4 +1,4 @@
-import { enterAirplaneMode } from '../support/airplaneMode';
+import { enterAirplaneMode, waitForStoredMatch } from '../support/airplaneMode';
 import { NETWORK_ERROR } from '../support/fixtures';
 import { denyNotifications, seedFollowedMatches } from '../support/following';
 import { expect, scene } from '../support/scene';
@@ -20,6 +20,7 @@ scene('matches offline with alerts denied', async ({ page, allowConsoleMessage }
   await denyNotifications(page);
   await page.goto('/saved');
   await expect(page.getByRole('heading', { name: 'Coming up' })).toBeVisible();
+  await waitForStoredMatch(page, 'scheduled');
   await enterAirplaneMode(page);
   await page.reload();
   await expect(page.getByText(/Offline – last updated/)).toBeVisible();

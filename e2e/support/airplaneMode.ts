@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getStackUrls } from './stack';
 
@@ -11,4 +11,14 @@ const SERVER_ADDRESS = new RegExp(`^[a-z]+://[^/]+:${new URL(getStackUrls().serv
 export async function enterAirplaneMode(page: Page): Promise<() => Promise<void>> {
   await page.route(SERVER_ADDRESS, (route) => route.abort('internetdisconnected'));
   return () => page.unroute(SERVER_ADDRESS);
+}
+
+/** Waits until a cached response, whether a list or the match itself, holds `matchId`. */
+export async function waitForStoredMatch(page: Page, matchId: string): Promise<void> {
+  const readFiles = () =>
+    page.evaluate(async () => {
+      const responses = await (await caches.open('files')).matchAll();
+      return (await Promise.all(responses.map((response) => response.text()))).join();
+    });
+  await expect.poll(async () => (await readFiles()).includes(`"id":"${matchId}"`)).toBe(true);
 }
