@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,61 +7,47 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Pitch, summarizeEvents, type PitchProjection, type Point } from '@/components/pitch';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { fixedColours, pitchColours, radii, spacing } from '@/config/theme';
+import { getPeriod } from '@/context/period';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import type { MatchData } from '@/hooks/useMatch';
-import type { AnalyzedEvent, EventFilter, MinuteRange } from '@/stats';
+import { selectEvents, type AnalyzedEvent, type MinuteRange } from '@/stats';
 
 import { Callout } from './Callout';
 import { Drawing } from './Drawing';
 import { getSubjectName } from './filters';
+import { PeriodEvents, type EventSource } from './PeriodEvents';
 import { findSelectedMark, findTappedEventId } from './selection';
 import type { SelectionProps } from './types';
 
 const TAP_MAX_DISTANCE = 10;
 
-const ExpandButton = memo(function ExpandButton({ onPress }: { onPress: () => void }): ReactElement {
+function EmptyLabel(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Touchable label={t('chalkboard.zoom.open')} hitSlop={spacing.sm} onPress={onPress} style={styles.expand}>
-      <Icon name="expand" size={16} colour={pitchColours.chalk} />
-    </Touchable>
+    <View style={styles.emptyOverlay}>
+      <Text variant="captionMedium" colour={pitchColours.label} style={styles.emptyLabel}>
+        {t('chalkboard.empty.pitch')}
+      </Text>
+    </View>
   );
-});
+}
 
-interface BoardProps extends SelectionProps {
-  data: MatchData;
-  filter: EventFilter;
-  range: MinuteRange;
-  /** The events of `filter` in `range`. */
-  events: readonly AnalyzedEvent[];
+interface BoardProps extends SelectionProps, EventSource {
   projection: PitchProjection;
 }
 
 /** A pitch whose marks can be tapped, and which opens full screen. */
-export function Board({
-  data,
-  filter,
-  range,
-  events,
-  projection,
-  selectedEventId,
-  onSelectEvent,
-}: BoardProps): ReactElement {
+export function Board({ projection, selectedEventId, onSelectEvent, ...source }: BoardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const selectedMark = findSelectedMark(events, projection, selectedEventId);
-  const summary = t('chalkboard.summary', {
-    subject: getSubjectName(filter, data),
-    counts: summarizeEvents(events, filter.categories),
-  });
+  const { data, filter, fixedRange } = source;
+  const getRange = (): MinuteRange => fixedRange ?? getPeriod(data.match.id).range;
 
   const handleTap = useLatestCallback((point: Point) => {
-    const eventId = findTappedEventId(events, projection, point);
+    const eventId = findTappedEventId(selectEvents(data.analysis, filter, getRange()), projection, point);
     onSelectEvent(eventId === selectedEventId ? undefined : eventId);
   });
-  const handleExpand = useLatestCallback(() =>
-    navigation.navigate('PitchZoom', { matchId: data.match.id, filter, range, selectedEventId }),
-  );
+  const handleExpand = (): void =>
+    navigation.navigate('PitchZoom', { matchId: data.match.id, filter, range: getRange(), selectedEventId });
   const tap = useMemo(
     () =>
       Gesture.Tap()
@@ -72,32 +58,45 @@ export function Board({
     [handleTap],
   );
 
+  const renderPitch = (events: readonly AnalyzedEvent[]): ReactElement => {
+    const selectedMark = findSelectedMark(events, projection, selectedEventId);
+    const summary = t('chalkboard.summary', {
+      subject: getSubjectName(filter, data),
+      counts: summarizeEvents(events, filter.categories),
+    });
+    return (
+      <>
+        <Pitch testID="chalkboard-pitch" projection={projection} summary={summary}>
+          <Drawing events={events} zone={filter.zone} selectedMark={selectedMark} projection={projection} />
+        </Pitch>
+        {events.length === 0 && <EmptyLabel />}
+        {selectedMark && (
+          <Callout
+            key={selectedEventId}
+            mark={selectedMark}
+            player={data.playersById.get(selectedMark.event.playerId ?? '')}
+            projection={projection}
+          />
+        )}
+      </>
+    );
+  };
+
   return (
     <>
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View collapsable={false}>
-          <Pitch testID="chalkboard-pitch" projection={projection} summary={summary}>
-            <Drawing events={events} zone={filter.zone} selectedMark={selectedMark} projection={projection} />
-          </Pitch>
+          <PeriodEvents source={source}>{renderPitch}</PeriodEvents>
         </View>
       </GestureDetector>
-      {events.length > 0 ? (
-        <ExpandButton onPress={handleExpand} />
-      ) : (
-        <View style={styles.emptyOverlay}>
-          <Text variant="captionMedium" colour={pitchColours.label} style={styles.emptyLabel}>
-            {t('chalkboard.empty.pitch')}
-          </Text>
-        </View>
-      )}
-      {selectedMark && (
-        <Callout
-          key={selectedEventId}
-          mark={selectedMark}
-          player={data.playersById.get(selectedMark.event.playerId ?? '')}
-          projection={projection}
-        />
-      )}
+      <Touchable
+        label={t('chalkboard.zoom.open')}
+        hitSlop={spacing.sm}
+        onPress={handleExpand}
+        style={styles.expand}
+      >
+        <Icon name="expand" size={16} colour={pitchColours.chalk} />
+      </Touchable>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { usePeriod } from '@/hooks/usePeriod';
 import { RANGE_PRESETS, selectEvents, type EventFilter } from '@/stats';
 
 import { Board } from './Board';
+import { PeriodEvents } from './PeriodEvents';
 import { ShotKey } from './ShotKey';
 import type { SelectionProps } from './types';
 
@@ -59,45 +60,51 @@ function HalfCard({
         </Text>
       </View>
       <PitchFrame {...view}>
-        {(projection) => <Board {...props} range={range} events={events} projection={projection} />}
+        {(projection) => <Board {...props} fixedRange={range} projection={projection} />}
       </PitchFrame>
       <Legend events={events} categories={categories} maxRowCount={1} scale={0.9} style={styles.footer} />
     </Card>
   );
 }
 
-/** The chalkboard of the selected period with its legend, or one for each half. */
-export function BoardCard(props: BoardCardProps): ReactElement {
-  const { data, filter } = props;
-  const { range, isComparingHalves } = usePeriod(data.match.id);
-  const view = useMemo(() => getChalkboardView(data.analysis, filter), [data.analysis, filter]);
-  const events = useMemo(() => selectEvents(data.analysis, filter, range), [data.analysis, filter, range]);
-
-  if (isComparingHalves) {
-    return (
-      <View style={styles.halves}>
-        {HALVES.map((half) => (
-          <HalfCard key={half} {...props} half={half} view={getColumnView(view)} />
-        ))}
-      </View>
-    );
-  }
+const PeriodCard = memo(function PeriodCard({
+  view,
+  ...props
+}: BoardCardProps & { view: ChalkboardView }): ReactElement {
+  const { categories } = props.filter;
   const isShotMap = view.view === 'attackingEnd';
   return (
     <Card>
       <PitchFrame {...view}>
         {(projection) => (
           <>
-            <Board {...props} range={range} events={events} projection={projection} />
+            <Board {...props} projection={projection} />
             {isShotMap && <ShotKey projection={projection} />}
           </>
         )}
       </PitchFrame>
       <View style={[styles.row, styles.footer]}>
-        <Legend events={events} categories={filter.categories} style={styles.fill} />
-        {!isShotMap && filter.categories.length <= 1 && <AttackLabel view="horizontal" />}
+        <PeriodEvents source={props}>
+          {(events) => <Legend events={events} categories={categories} style={styles.fill} />}
+        </PeriodEvents>
+        {!isShotMap && categories.length <= 1 && <AttackLabel view="horizontal" />}
       </View>
     </Card>
+  );
+});
+
+/** The chalkboard of the selected period with its legend, or one for each half. */
+export function BoardCard(props: BoardCardProps): ReactElement {
+  const { data, filter } = props;
+  const { isComparingHalves } = usePeriod(data.match.id);
+  const view = useMemo(() => getChalkboardView(data.analysis, filter), [data.analysis, filter]);
+  if (!isComparingHalves) return <PeriodCard {...props} view={view} />;
+  return (
+    <View style={styles.halves}>
+      {HALVES.map((half) => (
+        <HalfCard key={half} {...props} half={half} view={getColumnView(view)} />
+      ))}
+    </View>
   );
 }
 

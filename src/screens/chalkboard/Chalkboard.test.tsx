@@ -164,6 +164,7 @@ describe('without events', () => {
     await renderChalkboard('full', { teamId: 'home', categories: ['tackles'] });
 
     fireEvent.press(screen.getByRole('button', { name: 'Show full match' }));
+    act(() => jest.runOnlyPendingTimers());
 
     expect(screen.getByText('1 tackle')).toBeOnTheScreen();
   });

@@ -4,33 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { describeCount, describeHeadline } from '@/components/pitch';
 import { InfoButton, SectionHeading } from '@/components/ui';
 import type { MatchData } from '@/hooks/useMatch';
-import { usePeriod } from '@/hooks/usePeriod';
-import { selectEvents, type EventCategory, type EventFilter } from '@/stats';
+import { selectEvents, type EventFilter, type MinuteRange } from '@/stats';
+
+import { useListRange } from './useListRange';
 
 const EXPLAINED_CATEGORIES = ['passes', 'shots', 'chances'] as const;
 
-const ChalkboardInfo = memo(function ChalkboardInfo({
-  categories,
-}: {
-  categories: EventCategory[];
-}): ReactElement {
+interface EventHeadingProps {
+  data: MatchData;
+  filter: EventFilter;
+}
+
+const RangeHeading = memo(function RangeHeading({
+  data,
+  filter,
+  range,
+}: EventHeadingProps & { range: MinuteRange }): ReactElement {
   const { t } = useTranslation();
+  const { categories } = filter;
+  const events = selectEvents(data.analysis, filter, range);
   const topics = [
     ...EXPLAINED_CATEGORIES.filter((category) => categories.includes(category)),
     'marks' as const,
   ];
   const explanation = topics.map((topic) => t(`chalkboard.info.${topic}`)).join('\n\n');
-  return <InfoButton title={t('chalkboard.title')} explanation={explanation} />;
-});
-
-/** The count and main figure of the chalkboard's events. */
-export function EventHeading({ data, filter }: { data: MatchData; filter: EventFilter }): ReactElement {
-  const events = selectEvents(data.analysis, filter, usePeriod(data.match.id).range);
   return (
     <SectionHeading
-      title={describeCount(events, filter.categories)}
-      detail={describeHeadline(events, filter.categories) ?? undefined}
-      trailing={<ChalkboardInfo categories={filter.categories} />}
+      title={describeCount(events, categories)}
+      detail={describeHeadline(events, categories) ?? undefined}
+      trailing={<InfoButton title={t('chalkboard.title')} explanation={explanation} />}
     />
   );
+});
+
+/** The count and main figure of the listed events. */
+export function EventHeading(props: EventHeadingProps): ReactElement {
+  return <RangeHeading {...props} range={useListRange(props.data.match.id)} />;
 }

@@ -5,16 +5,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card, Divider } from '@/components/ui';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { usePeriod } from '@/hooks/usePeriod';
 import { selectEvents, type AnalyzedEvent, type MinuteRange } from '@/stats';
 
 import { EventRow } from './EventRow';
 import { NoEvents } from './NoEvents';
 import type { FilterProps, SelectionProps } from './types';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useListRange } from './useListRange';
 
-/** The list waits for a dragged handle to rest, which leaves each frame of the drag to the pitch. */
-const RANGE_DEBOUNCE_MS = 250;
 const NO_POSITION_ANCHOR = { disabled: true };
 
 type EventListProps = FilterProps & SelectionProps;
@@ -82,8 +79,7 @@ const RangeEventList = memo(function RangeEventList({
 
 /** The chalkboard's events as rows. It fills its parent, and scrolls to the mark that is tapped. */
 export function EventList(props: EventListProps): ReactElement {
-  const range = useDebouncedValue(usePeriod(props.data.match.id).range, RANGE_DEBOUNCE_MS);
-  return <RangeEventList {...props} range={range} />;
+  return <RangeEventList {...props} range={useListRange(props.data.match.id)} />;
 }
 
 const styles = StyleSheet.create({
