@@ -13,7 +13,11 @@ import { EventHeading } from './EventHeading';
 import { EventList } from './EventList';
 import type { FilterProps } from './types';
 
-const MIN_LIST_HEIGHT = 260;
+/** About three rows. With less room under the pitch, the page scrolls and the list has a fixed height. */
+const MIN_LIST_HEIGHT = 140;
+const FIXED_LIST_HEIGHT = 280;
+/** The page's padding, and the gap above the list. */
+const PAGE_SPACING = spacing.ms + spacing.sm + spacing.md;
 
 export function Chalkboard(props: FilterProps): ReactElement {
   const { data, filter } = props;
@@ -47,12 +51,13 @@ export function Chalkboard(props: FilterProps): ReactElement {
     );
   }
 
-  // The list scrolls by itself, so the pitch stays in view. Once the controls scroll away, the two fill the screen.
-  const listHeight = Math.max(viewportSize.height - boardSize.height - spacing.xl, MIN_LIST_HEIGHT);
+  // The list scrolls by itself, so the pitch stays in view while a row is chosen.
+  const freeHeight = viewportSize.height - boardSize.height - PAGE_SPACING;
+  const listHeight = freeHeight >= MIN_LIST_HEIGHT ? freeHeight : FIXED_LIST_HEIGHT;
   return (
     <ScreenScrollView onLayout={handleViewportLayout}>
-      <Controls {...props} />
       <View onLayout={handleBoardLayout} style={styles.board}>
+        <Controls {...props} />
         {board}
         {heading}
       </View>
@@ -62,7 +67,7 @@ export function Chalkboard(props: FilterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { gap: spacing.sm, marginTop: 2 },
+  board: { gap: spacing.sm },
   columns: { flex: 1, flexDirection: 'row' },
   boardColumn: { width: '60%', flexGrow: 0 },
   listColumn: {
