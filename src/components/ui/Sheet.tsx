@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/config/theme';
@@ -42,13 +42,15 @@ export function Sheet({ onClose, title, isFlush = false, children }: SheetProps)
     const sheet = sheetRef.current;
     isMountedRef.current = true;
     sheet?.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    const handleBack = (): boolean => {
       sheet?.dismiss();
       return true;
-    });
+    };
+    const backSubscription =
+      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', handleBack) : undefined;
     return () => {
       isMountedRef.current = false;
-      backSubscription.remove();
+      backSubscription?.remove();
     };
   }, []);
 

@@ -14,7 +14,7 @@ import { useMatchColours } from '@/hooks/useMatchColours';
 import { useMatchStatus } from '@/hooks/useMatchStatus';
 import { formatMatchTitle, isInPlay } from '@/utils/matchStatus';
 
-import { useLayout } from './layout';
+import { hasLongTeamName, useLayout } from './layout';
 import { ScaledFigure, ScaledText } from './ScaledText';
 
 /** The bar above every panel. The score panel has the score itself, so there the bar names the competition. */
@@ -62,7 +62,7 @@ function BarScore({ match }: { match: Match }): ReactElement {
   const colours = useMatchColours(match);
   const renderName = (name: string, align: 'left' | 'right'): ReactElement | false =>
     !isPortrait && (
-      <ScaledFigure size={name.length > 10 ? 34 : 46} align={align} style={styles.name}>
+      <ScaledFigure size={hasLongTeamName(match) ? 32 : 42} align={align} style={styles.name}>
         {name}
       </ScaledFigure>
     );

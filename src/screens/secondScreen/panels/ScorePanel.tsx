@@ -11,7 +11,7 @@ import { useMatchColours } from '@/hooks/useMatchColours';
 import { useMatchStatus } from '@/hooks/useMatchStatus';
 import { formatMatchTitle } from '@/utils/matchStatus';
 
-import { useLayout } from '../layout';
+import { hasLongTeamName, useLayout } from '../layout';
 import { ScaledFigure, ScaledText } from '../ScaledText';
 
 export function ScorePanel({ data }: { data: MatchData }): ReactElement {
@@ -58,7 +58,7 @@ function TeamColumn({
     <View style={styles.team}>
       <TeamBadge team={team} colours={colours} size={badgeSize} />
       <ScaledFigure
-        size={team.shortName.length > 10 ? 40 : 54}
+        size={hasLongTeamName(data.match) ? 40 : 52}
         align="center"
         numberOfLines={2}
         style={styles.name}
