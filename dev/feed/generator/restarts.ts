@@ -35,8 +35,7 @@ export function recordFoul(state: MatchState, isRedCard = false): void {
   state.recordEvent(defenders, offender.id, point, { type: 'foul', outcome: 'fail' });
 
   if (isRedCard) {
-    const cardColour = offender.isBooked ? 'second_yellow' : 'red';
-    state.recordEvent(defenders, offender.id, point, { type: 'card', outcome: 'none', cardColour });
+    state.recordEvent(defenders, offender.id, point, { type: 'card', outcome: 'none', cardColour: 'red' });
     defenders.removePlayer(offender);
   } else if (!offender.isBooked && state.random.drawBoolean(BOOKING_PROBABILITY)) {
     state.recordEvent(defenders, offender.id, point, { type: 'card', outcome: 'none', cardColour: 'yellow' });
