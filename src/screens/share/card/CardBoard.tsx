@@ -48,16 +48,18 @@ export function CardBoard({ panel, frame, width }: CardBoardProps): ReactElement
   const margin = size.width * MARGIN_RATIO;
   const projection = useMemo(() => fitProjection(panel, size.width, isSmall), [panel, size.width, isSmall]);
   return (
-    <View style={[styles.board, size, { borderRadius: radii.sm * unit }]}>
-      {frame.renderBoard(projection)}
-      {projection.view === 'horizontal' && !isSmall && (
-        <View style={[styles.attack, { right: margin, height: margin }]}>
-          <CardText font="semibold" size={6.5} colour={pitchColours.label}>
-            {t('share.attack')}
-          </CardText>
-        </View>
-      )}
-      {frame.clock !== null && <Clock text={frame.clock} size={isSmall ? 12 : 15} />}
+    <View style={[styles.slot, size]}>
+      <View style={[styles.board, { borderRadius: radii.sm * unit }]}>
+        {frame.renderBoard(projection)}
+        {projection.view === 'horizontal' && !isSmall && (
+          <View style={[styles.attack, { right: margin, height: margin }]}>
+            <CardText font="semibold" size={6.5} colour={pitchColours.label}>
+              {t('share.attack')}
+            </CardText>
+          </View>
+        )}
+        {frame.clock !== null && <Clock text={frame.clock} size={isSmall ? 12 : 15} />}
+      </View>
     </View>
   );
 }
@@ -80,7 +82,8 @@ function Clock({ text, size }: { text: string; size: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { alignItems: 'center', overflow: 'hidden', backgroundColor: pitchColours.grass },
+  slot: { alignItems: 'center' },
+  board: { overflow: 'hidden' },
   attack: { position: 'absolute', bottom: 0, justifyContent: 'center' },
   clock: {
     position: 'absolute',

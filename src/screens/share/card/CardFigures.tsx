@@ -7,9 +7,12 @@ import { darkTheme, pitchColours } from '@/config/theme';
 import type { CardFigure } from '../scenes/types';
 import { CardText } from './CardText';
 import { useCardUnit } from './cardUnit';
+import { fitTextSize } from './fitTextSize';
 
 const MAX_LARGE_FIGURE_COUNT = 4;
 const GRID_COLUMN_COUNT = 3;
+/** The width that a row's labels share beside the logo of a square card. */
+const ROW_LABELS_WIDTH = 210;
 const MAX_ROW_HEIGHT = 68;
 /** The text size at which a glyph has its natural size. */
 const GLYPH_TEXT_SIZE = 15;
@@ -51,13 +54,15 @@ export function FigureRow({ figures }: { figures: CardFigure[] }): ReactElement 
       </View>
     );
   }
+  const labels = figures.map(({ label }) => label).join('');
+  const labelSize = fitTextSize(labels, { font: 'regular', maxSize: 9, width: ROW_LABELS_WIDTH });
   // Columns share the spare width, so that a growing number seldom moves its neighbours.
   return (
     <View style={[styles.row, styles.grow, { gap: 8 * unit, paddingRight: 4 * unit }]}>
       {figures.map((figure, index) => (
-        <View key={index} style={[styles.column, { minWidth: 30 * unit, maxWidth: 84 * unit }]}>
+        <View key={index} style={[styles.column, { minWidth: 30 * unit, maxWidth: 96 * unit }]}>
           <FigureValue figure={figure} size={27} />
-          <FigureLabel figure={figure} size={9} />
+          <FigureLabel figure={figure} size={labelSize} />
         </View>
       ))}
     </View>

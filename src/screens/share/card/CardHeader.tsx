@@ -9,14 +9,11 @@ import { pitchColours } from '@/config/theme';
 import type { CardHeading, Emblem } from '../scenes/types';
 import { CardText } from './CardText';
 import { useCardUnit } from './cardUnit';
+import { fitTextSize } from './fitTextSize';
 
 export const HEADER_HEIGHT = 48;
 const EMBLEM_SIZE = 38;
 const EMBLEM_GAP = 10;
-const MAX_TITLE_SIZE = 22;
-const MIN_TITLE_SIZE = 13;
-/** The mean width of a capital in the title's font, as a share of its size. */
-const TITLE_CHARACTER_WIDTH = 0.46;
 
 export function CardEmblem({ emblem, size }: { emblem: Emblem; size: number }): ReactElement {
   const side = size * useCardUnit();
@@ -36,20 +33,25 @@ export function CardHeader({ heading, width, trailing }: CardHeaderProps): React
   const unit = useCardUnit();
   const { emblem, title, context, conditions } = heading;
   const textWidth = width - (emblem ? EMBLEM_SIZE + EMBLEM_GAP : 0);
-  const fittingSize = textWidth / (title.length * TITLE_CHARACTER_WIDTH);
+  const conditionLine = joinDetails(conditions);
+  const fitLine = (line: string): number =>
+    fitTextSize(line, { font: 'regular', maxSize: 10, width: textWidth });
   return (
     <View style={[styles.row, { height: HEADER_HEIGHT * unit, gap: EMBLEM_GAP * unit }]}>
       {emblem && <CardEmblem emblem={emblem} size={EMBLEM_SIZE} />}
       <View style={styles.lines}>
-        <CardText font="figureBold" size={Math.max(Math.min(fittingSize, MAX_TITLE_SIZE), MIN_TITLE_SIZE)}>
+        <CardText
+          font="figureBold"
+          size={fitTextSize(title, { font: 'figureBold', maxSize: 22, width: textWidth })}
+        >
           {title.toUpperCase()}
         </CardText>
-        <CardText size={10} colour={pitchColours.label}>
+        <CardText size={fitLine(context)} colour={pitchColours.label}>
           {context}
         </CardText>
         {conditions.length > 0 && (
-          <CardText font="semibold" size={10}>
-            {joinDetails(conditions)}
+          <CardText font="semibold" size={fitLine(conditionLine)}>
+            {conditionLine}
           </CardText>
         )}
       </View>
