@@ -1,6 +1,7 @@
 """Decides what to fetch from the feed and when. Every worker runs these jobs; only the lease holder acts."""
 
 import asyncio
+import random
 import time
 from datetime import datetime, timedelta
 
@@ -15,6 +16,7 @@ from chalkline.feed.synchronizer import FeedSynchronizer
 from chalkline.matches.enums import IN_PLAY_STATUSES, DataSource, MatchStatus
 from chalkline.matches.models import MatchRow
 from chalkline.matches.snapshots import STALE_AFTER
+from chalkline.scheduling import Scheduler
 
 POLL_BEFORE_KICKOFF = timedelta(minutes=5)
 # A match that is still scheduled this long after its kick-off is left to the fixture list.
@@ -24,11 +26,17 @@ BACKFILL_PAUSE_SECONDS = 0.05
 
 class FeedPoller:
     def __init__(
-        self, synchronizer: FeedSynchronizer, lease: PollerLease, session_factory: SessionFactory, settings: Settings
+        self,
+        synchronizer: FeedSynchronizer,
+        lease: PollerLease,
+        session_factory: SessionFactory,
+        scheduler: Scheduler,
+        settings: Settings,
     ) -> None:
         self._synchronizer = synchronizer
         self._lease = lease
         self._session_factory = session_factory
+        self._scheduler = scheduler
         self._settings = settings
         self._fixtures_due_at = 0.0
         self._fixtures_backoff = Backoff(settings.feed_match_interval_seconds, settings.feed_fixtures_interval_seconds)
@@ -45,8 +53,11 @@ class FeedPoller:
 
     async def poll_matches(self) -> None:
         """Start a sync of each match that is in play or near its kick-off. A slow match delays no other."""
-        if not self._lease.is_held():
-            return
+        if self._lease.is_held():
+            for match_id in await self.list_due_match_ids():
+                self._scheduler.start_task(self._sync_at_offset(match_id))
+
+    async def list_due_match_ids(self) -> list[str]:
         now = get_current_time()
         is_near_kickoff = and_(
             MatchRow.status == MatchStatus.SCHEDULED,
@@ -57,9 +68,7 @@ class FeedPoller:
         )
         async with self._session_factory() as session:
             matches = (await session.exec(statement)).all()
-        for match in matches:
-            if self._is_poll_due(match, now):
-                self._synchronizer.start_match_sync(match.id)
+        return [match.id for match in matches if self._is_poll_due(match, now)]
 
     async def backfill_matches(self) -> None:
         """Fetch the matches that the fixture list marked as due, one at a time, until one fails."""
@@ -68,6 +77,11 @@ class FeedPoller:
             if sync is None or not await sync:
                 return
             await asyncio.sleep(BACKFILL_PAUSE_SECONDS)
+
+    async def _sync_at_offset(self, match_id: str) -> None:
+        """A fixed offset for each match spreads the syncs over the interval, so that they do not queue together."""
+        await asyncio.sleep(random.Random(match_id).uniform(0, self._settings.feed_match_interval_seconds))
+        self._synchronizer.start_match_sync(match_id)
 
     def _is_poll_due(self, match: MatchRow, now: datetime) -> bool:
         is_active = now - max(match.updated_at, match.kickoff_utc) < STALE_AFTER

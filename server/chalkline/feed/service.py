@@ -24,7 +24,7 @@ async def poll_feed(
         client = FeedClient(http_client, settings.feed_timeout_seconds)
         synchronizer = FeedSynchronizer(client, session_factory, watcher, scheduler, settings)
         lease = PollerLease(session_factory, settings.feed_lease_seconds)
-        poller = FeedPoller(synchronizer, lease, session_factory, settings)
+        poller = FeedPoller(synchronizer, lease, session_factory, scheduler, settings)
 
         await lease.renew()
         await scheduler.repeat_job(lease.renew, settings.feed_lease_seconds / RENEWALS_PER_LEASE)

@@ -8,6 +8,7 @@ from chalkline.feed.backoff import Backoff
 from chalkline.feed.lease import PollerLease
 from chalkline.feed.poller import FeedPoller
 from chalkline.feed.synchronizer import MAX_MISSING_EVENT_RETRIES
+from chalkline.scheduling import Scheduler
 from tests.harness.builders import build_event
 from tests.harness.fake_feed import Fault
 from tests.harness.viewers import get_update, wait_for_seq
@@ -21,18 +22,9 @@ LEASE_SECONDS = 600
 async def poller(synchronizer, session_factory, settings):
     lease = PollerLease(session_factory, LEASE_SECONDS)
     await lease.renew()
-    return FeedPoller(synchronizer, lease, session_factory, settings)
-
-
-@pytest.fixture
-def list_polled_ids(poller, synchronizer, monkeypatch):
-    async def list_polled_ids():
-        match_ids = []
-        monkeypatch.setattr(synchronizer, "start_match_sync", match_ids.append)
-        await poller.poll_matches()
-        return match_ids
-
-    return list_polled_ids
+    scheduler = Scheduler()
+    yield FeedPoller(synchronizer, lease, session_factory, scheduler, settings)
+    await scheduler.stop()
 
 
 @pytest.mark.parametrize(
@@ -49,18 +41,16 @@ def list_polled_ids(poller, synchronizer, monkeypatch):
     ],
 )
 async def test_matches_are_polled_from_before_kickoff_until_full_time(
-    feed, synchronizer, list_polled_ids, status, minutes_to_kickoff, is_polled
+    feed, synchronizer, poller, status, minutes_to_kickoff, is_polled
 ):
     feed.add_match(status=status, kickoffUtc=(get_current_time() + timedelta(minutes=minutes_to_kickoff)).isoformat())
     await synchronizer.sync_fixtures()
 
-    assert await list_polled_ids() == (["m1"] if is_polled else [])
+    assert await poller.list_due_match_ids() == (["m1"] if is_polled else [])
 
 
 @pytest.mark.parametrize(("seconds_since_poll", "expected"), [(1, []), (31, ["m1"])])
-async def test_stale_match_is_polled_slowly(
-    feed, sync_feed, advance_clock, list_polled_ids, seconds_since_poll, expected
-):
+async def test_stale_match_is_polled_slowly(feed, sync_feed, advance_clock, poller, seconds_since_poll, expected):
     feed.add_match()
     await sync_feed()
     advance_clock(minutes=31)
@@ -68,13 +58,13 @@ async def test_stale_match_is_polled_slowly(
 
     advance_clock(seconds=seconds_since_poll)
 
-    assert await list_polled_ids() == expected
+    assert await poller.list_due_match_ids() == expected
 
 
-async def test_imported_live_match_is_not_polled(store_match, list_polled_ids):
+async def test_imported_live_match_is_not_polled(store_match, poller):
     await store_match(status="live")
 
-    assert await list_polled_ids() == []
+    assert await poller.list_due_match_ids() == []
 
 
 async def test_slow_match_does_not_delay_another(feed, synchronizer, poller, client):
