@@ -18,7 +18,8 @@ const KICKOFF_X = 18;
 const HALFTIME_X = 206;
 const SECOND_HALF_X = 212;
 const FULL_TIME_X = 400;
-const HOME_GOAL_LANE_Y = 95;
+/** Jest's window is 750 points wide, so the band lies under the tablet's taller graph. */
+const HOME_GOAL_LANE_Y = 143;
 
 const PLAYERS = [buildPlayer(), buildPlayer({ id: 'home-7', name: 'B. Winger', shirtNumber: 7 })];
 const POSSESSION = [
