@@ -36,7 +36,12 @@ export const MarkGlyph = memo(function MarkGlyph({
     <Svg aria-hidden width={width * scale} height={SIZE * scale} viewBox={`0 0 ${width} ${SIZE}`}>
       {shape === 'arrow' && (
         <>
-          <Path d={ARROW.line} stroke={colour} strokeWidth={1.8} strokeDasharray={isFailure ? [4, 2] : []} />
+          <Path
+            d={ARROW.line}
+            stroke={colour}
+            strokeWidth={1.8}
+            strokeDasharray={isFailure ? [4, 2] : undefined}
+          />
           <Path d={ARROW.head} fill={colour} />
         </>
       )}

@@ -34,7 +34,11 @@ export function SelectedMark({ mark, projection }: SelectedMarkProps): ReactElem
       <Circle {...centre} r={outerRadius + 5 * markScale} fill={pitchColours.chalk} opacity={0.18} />
       {arrow && (
         <>
-          <Path d={arrow.line} {...chalk} strokeDasharray={isFailure ? [5 * markScale, 3 * markScale] : []} />
+          <Path
+            d={arrow.line}
+            {...chalk}
+            strokeDasharray={isFailure ? [5 * markScale, 3 * markScale] : undefined}
+          />
           <Path d={arrow.head} fill={pitchColours.chalk} />
         </>
       )}

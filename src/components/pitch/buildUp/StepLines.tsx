@@ -41,8 +41,9 @@ export const StepLines = memo(function StepLines({
   const arrow = flight && buildArrowPaths(flight.start, flight.end, HEAD_LENGTH * markScale);
   const ball = fraction < 1 ? (carry ?? flight)?.end : undefined;
   const lineWidth = LINE_WIDTH * markScale;
+  // On Android, `opacity` on a group allocates a bitmap as large as the pitch at every draw.
   return (
-    <G opacity={opacity}>
+    <G strokeOpacity={opacity} fillOpacity={opacity}>
       {arrow && <Path d={arrow.line} stroke={colour} strokeWidth={lineWidth} />}
       {arrow && <Path d={arrow.head} fill={colour} />}
       {carry && (
