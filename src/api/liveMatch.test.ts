@@ -38,6 +38,13 @@ describe('over the socket', () => {
     expect([server.sockets.length, server.openSockets.length]).toEqual([1, 0]);
   });
 
+  it('closes a socket that opens after its last holder left', async () => {
+    const app = await openMatch();
+    await app.close();
+    server.sockets[0]?.completeHandshake();
+    expect([server.sockets.length, server.openSockets.length]).toEqual([1, 0]);
+  });
+
   it('leaves the query untouched by a heartbeat', async () => {
     const app = await openMatch();
     const state = app.getState();

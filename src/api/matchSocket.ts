@@ -49,10 +49,13 @@ export function openMatchSocket(options: MatchSocketOptions): () => void {
   function close(): void {
     clearTimeout(timer);
     if (!socket) return;
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.close();
+    const closingSocket = socket;
     socket = undefined;
+    closingSocket.onmessage = null;
+    closingSocket.onclose = null;
+    // On Android, `close` does nothing during the handshake, and the socket still opens.
+    closingSocket.onopen = () => closingSocket.close();
+    closingSocket.close();
   }
 
   function reconnect(): void {
