@@ -43,6 +43,8 @@ export const baseConfig: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: PITCH_COLOUR,
     },
+    // Without it, Android 12 and later can deliver a kick-off alert up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Libraries and the project template declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -35,7 +35,7 @@ export async function syncKickoffAlerts(
   const isScheduled = (alert: ScheduledAlert): boolean =>
     scheduledAlerts.some(({ id, deliverAt }) => id === alert.id && deliverAt === alert.deliverAt);
 
-  // Android's alarms are inexact, so an alert that is due but not yet delivered stays, even in play.
+  // Android's alarms can be late, so an alert that is due but not yet delivered stays, even in play.
   const expectedAlerts = matches
     .filter((match) => matchIds.includes(match.id) && ['scheduled', 'live'].includes(match.status))
     .map((match) => ({ match, alert: buildKickoffAlert(match, delaySeconds) }))

@@ -20,6 +20,8 @@ export interface Notifier {
   requestPermission(): Promise<NotificationPermission>;
   /** Opens the page of the system's settings where a denied permission can be granted. */
   openSettings(): Promise<void>;
+  /** Present where scheduled alerts can be late until the user allows exact alarms. Opens that setting. */
+  openAlarmSettings?: () => Promise<void>;
   show(alert: MatchAlert): Promise<void>;
   schedule(alert: ScheduledAlert): Promise<void>;
   listScheduled(): Promise<ScheduledAlert[]>;

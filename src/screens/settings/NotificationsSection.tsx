@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PermissionRow } from '@/components/following/PermissionRow';
-import { Card, SectionHeading, SwitchRow } from '@/components/ui';
+import { Card, Icon, ListRow, SectionHeading, SwitchRow } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { usePreference } from '@/hooks/usePreference';
 
 export function NotificationsSection(): ReactElement {
   const { t } = useTranslation();
+  const { openAlarmSettings } = useServices().notifier;
   const { permission } = useNotificationPermission();
   const [isKickoffAlertEnabled, setIsKickoffAlertEnabled] = usePreference('isKickoffAlertEnabled');
   const [isGoalAlertEnabled, setIsGoalAlertEnabled] = usePreference('isGoalAlertEnabled');
@@ -22,6 +24,15 @@ export function NotificationsSection(): ReactElement {
           isOn={isKickoffAlertEnabled}
           onChange={setIsKickoffAlertEnabled}
         />
+        {openAlarmSettings && isKickoffAlertEnabled && (
+          <ListRow
+            icon="alarm-outline"
+            title={t('settings.exactAlarms.title')}
+            subtitle={t('settings.exactAlarms.help')}
+            trailing={<Icon name="open-outline" size={17} tone="secondaryText" />}
+            onPress={() => void openAlarmSettings()}
+          />
+        )}
         <SwitchRow
           icon="football-outline"
           title={t('following.alertKinds.goal')}

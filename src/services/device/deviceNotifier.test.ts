@@ -6,6 +6,8 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
@@ -15,6 +17,8 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const system = jest.mocked(Notifications);
+
+beforeEach(() => jest.clearAllMocks());
 
 it('reads back the alert that it scheduled', async () => {
   const alert = {
@@ -40,4 +44,25 @@ it('reports the tap that started the app, and clears it', () => {
   createDeviceNotifier().subscribeToTaps(onTap);
   expect(onTap.mock.calls).toEqual([['m1']]);
   expect(system.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('sets the alarm of a listed alert again, once per launch', async () => {
+  const data = { kind: 'kickoff', deliverAt: Date.now() + 60_000 };
+  system.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'kickoff:m1', content: { data } } as never,
+  ]);
+  const notifier = createDeviceNotifier();
+  await notifier.listScheduled();
+  await notifier.listScheduled();
+  expect(system.scheduleNotificationAsync.mock.calls).toMatchObject([[{ identifier: 'kickoff:m1' }]]);
+});
+
+it.each([
+  { moment: 'before the first prompt', canAskAgain: true, channel: null, expected: 'undetermined' },
+  { moment: 'after one refusal', canAskAgain: true, channel: { id: 'kickoff' }, expected: 'denied' },
+  { moment: 'when it cannot prompt', canAskAgain: false, channel: null, expected: 'denied' },
+])('reads a denied status $moment as $expected', async ({ canAskAgain, channel, expected }) => {
+  system.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain } as never);
+  system.getNotificationChannelAsync.mockResolvedValue(channel as never);
+  expect(await createDeviceNotifier().getPermission()).toBe(expected);
 });
