@@ -39,6 +39,8 @@ export function MainTabs(): ReactElement {
           tabBarInactiveTintColor: colours.secondaryText,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
           tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
+          // The bar has a fixed height, so Android would clip larger labels.
+          tabBarAllowFontScaling: false,
           tabBarLabelStyle: styles.label,
           tabBarIcon: ({ focused, color }) => (
             <Icon name={focused ? icon : `${icon}-outline`} size={23} colour={color} />

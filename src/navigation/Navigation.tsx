@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   NavigationContainer,
   useNavigationContainerRef,
@@ -9,8 +8,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { MatchAlerts } from '@/components/following/MatchAlerts';
+import { OfflineAnnouncement } from '@/components/network/OfflineAnnouncement';
 import { RetryToast } from '@/components/network/RetryToast';
-import { ErrorFallback, ToastHost } from '@/components/ui';
+import { ErrorFallback, SheetProvider, ToastHost } from '@/components/ui';
 import { fonts, type Theme } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAlertTaps } from '@/hooks/useAlertTaps';
@@ -58,11 +58,12 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme} onReady={handleReady}>
       <ErrorBoundary FallbackComponent={ErrorFallback} onError={() => void hideAsync()}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootStack />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ErrorBoundary>
       <MatchAlerts />
+      <OfflineAnnouncement />
       <RetryToast />
       <ToastHost />
     </NavigationContainer>

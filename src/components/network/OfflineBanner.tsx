@@ -23,7 +23,7 @@ export function OfflineBanner({ updatedAt, style }: OfflineBannerProps): ReactEl
 
   const time = updatedAt ? format(updatedAt, isToday(updatedAt) ? 'HH:mm' : 'HH:mm, d MMM') : undefined;
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, style]}>
+    <View role="status" style={[styles.banner, style]}>
       <Icon name="cloud-offline-outline" size={17} tone="warning" />
       <Text variant="captionStrong" tone="warning" style={styles.message}>
         {time ? t('network.offlineSince', { time }) : t('network.offline')}

@@ -8,6 +8,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button, Chip, Figure, IconButton, Sheet, Text } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_TV_DELAY_SECONDS, usePreference } from '@/hooks/usePreference';
 
 const PRESET_SECONDS = [0, 15, 30, 60, 90];
@@ -25,6 +26,7 @@ export function TvDelaySheet({ onClose }: { onClose: () => void }): ReactElement
   const { colours } = useTheme();
   const [storedSeconds, setStoredSeconds] = usePreference('tvDelaySeconds');
   const [seconds, setSeconds] = useState(storedSeconds);
+  useAnnouncement(formatTvDelay(seconds, t), { isSilentOnMount: true });
   // Without this, the sheet's own pan gesture takes the drag from the slider on Android.
   const [sliderGesture] = useState(() =>
     Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true),
@@ -46,7 +48,7 @@ export function TvDelaySheet({ onClose }: { onClose: () => void }): ReactElement
           isDisabled={seconds === 0}
           onPress={() => setSeconds(Math.max(0, seconds - STEP_SECONDS))}
         />
-        <View accessible aria-live="polite" style={styles.readout}>
+        <View accessible style={styles.readout}>
           <Figure size={52} isBold>
             {seconds === 0 ? t('network.tvDelay.off') : seconds}
           </Figure>

@@ -62,13 +62,16 @@ const BandMarker = memo(function BandMarker({
 }: BandMarkerProps): ReactElement {
   const styles = useStyles();
   const { x, y, size, lane, kind, event } = marker;
+  const selectMarker = onSelect && (() => onSelect(event.id));
   return (
     <View
       accessible
       role={onSelect ? 'button' : 'img'}
       aria-label={describeMarker(data, marker)}
       accessibilityActions={onSelect && ACTIVATE_ACTIONS}
-      onAccessibilityAction={() => onSelect?.(event.id)}
+      // TalkBack's double tap is the action, and VoiceOver's is the tap.
+      onAccessibilityAction={selectMarker}
+      onAccessibilityTap={selectMarker}
       style={[
         styles.marker,
         { left: x - size / 2, top: y - size / 2, width: size, height: size },

@@ -100,3 +100,9 @@ test('the menu offers extra time in a match that had it', async () => {
 
   expect(await listMenuPresets()).toEqual(['Full match', '1st half', '2nd half', 'Extra time']);
 });
+
+test('both handles have the role that VoiceOver can adjust', async () => {
+  await renderBar();
+
+  expect(screen.getAllByRole('adjustable')).toHaveLength(2);
+});

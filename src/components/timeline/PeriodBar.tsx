@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -161,6 +161,8 @@ const useStyles = createStyles(({ colours }) => ({
     alignItems: 'center',
     paddingTop: spacing.sm,
     paddingLeft: spacing.md,
+    // Keeps the end handle out of the strip where a drag starts Android's back gesture.
+    paddingRight: Platform.OS === 'android' ? spacing.md : 0,
     borderTopWidth: 1,
     borderColor: colours.border,
     backgroundColor: colours.surface,

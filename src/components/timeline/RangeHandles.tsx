@@ -34,7 +34,8 @@ export function RangeHandles({ scale, range, top, height, onAdjust }: RangeHandl
           <View
             key={edge}
             accessible
-            role="slider"
+            // iOS gives the adjustable trait to this role only, and not to role="slider".
+            accessibilityRole="adjustable"
             aria-label={t(`timeline.period.${edge}`)}
             aria-valuemin={0}
             aria-valuemax={lastMinute}

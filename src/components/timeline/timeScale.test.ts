@@ -47,3 +47,7 @@ test('a point past either end of the axis snaps to that end', () => {
   expect(findEdgeMinute(scale, 'startMinute', -40)).toBe(0);
   expect(findEdgeMinute(scale, 'endMinute', 400)).toBe(90);
 });
+
+test('the end of a period is a number before the axis is measured', () => {
+  expect(getEdgeX(createTimeScale({ width: 0, lastMinute: 90, gap: 4 }), 'endMinute', 90)).toBe(0);
+});

@@ -63,7 +63,7 @@ export function createTimeScale({ width, lastMinute, events = [], gap }: TimeSca
 /** Returns the x of a time on the match clock, kept inside its period's segment. */
 export function getClockX(scale: TimeScale, time: ClockTime & { second?: number }): number {
   const segment = scale.segments[time.period - 1];
-  if (!segment) return scale.width;
+  if (!segment || scale.minuteWidth === 0) return scale.width;
   const minutesPlayed = time.minute + (time.second ?? 0) / 60 - (getPeriodStartMinute(time.period) - 1);
   return Math.min(segment.left + Math.max(minutesPlayed, 0) * scale.minuteWidth, segment.right);
 }

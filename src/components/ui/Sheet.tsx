@@ -4,18 +4,22 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/config/theme';
+import { registerOpenSheet } from '@/context/openSheets';
 import { createStyles } from '@/context/ThemeContext';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const MAX_SHEET_WIDTH = 560;
+/** The sheet follows vertical drags only. Otherwise, on Android, it takes sideways drags from a row of chips. */
+const DRAG_OFFSETS: [number, number] = [-8, 8];
 
 interface SheetProps {
   onClose: () => void;
@@ -54,6 +58,12 @@ export function Sheet({ onClose, title, isFlush = false, children }: SheetProps)
     };
   }, []);
 
+  useEffect(registerOpenSheet, []);
+
+  // A tapped alert or a link can open another screen, which the sheet would otherwise cover.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => sheetRef.current?.dismiss()), [navigation]);
+
   // The library also reports a dismissal after unmounting, when the parent may have opened another sheet.
   const handleDismiss = (): void => {
     if (isMountedRef.current) onClose();
@@ -67,6 +77,7 @@ export function Sheet({ onClose, title, isFlush = false, children }: SheetProps)
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      activeOffsetY={DRAG_OFFSETS}
       topInset={insets.top + spacing.lg}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
@@ -78,6 +89,8 @@ export function Sheet({ onClose, title, isFlush = false, children }: SheetProps)
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view has no native view to receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={{ paddingBottom: insets.bottom + spacing.md }}
         >

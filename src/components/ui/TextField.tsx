@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { fonts, radii, spacing } from '@/config/theme';
 import { createStyles, useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -29,6 +30,7 @@ export function TextField({
   const styles = useStyles();
   const { colours, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

@@ -17,6 +17,7 @@ export { Screen, ScreenFooter, ScreenScrollView } from './Screen';
 export { LargeTitle, ScreenHeader } from './ScreenHeader';
 export { SegmentedControl, type Segment } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export { Skeleton, SkeletonBlock, SkeletonRows } from './Skeleton';
 export { Tag } from './Tag';
 export { Figure, Text } from './Text';

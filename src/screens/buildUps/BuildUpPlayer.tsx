@@ -12,6 +12,7 @@ import {
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { darkTheme, MIN_TOUCH_SIZE, radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
@@ -52,6 +53,8 @@ export function BuildUpPlayer({
     isPlaying,
     onEnd: onPause,
   });
+  const caption = describeBuildUpStep(steps[stepIndex] ?? buildUp.shot, playersById);
+  useAnnouncement(caption, { isSilentOnMount: true });
   const stepBy = (offset: number): void => {
     onPause();
     showStep((stepIndex + offset + steps.length) % steps.length);
@@ -81,8 +84,8 @@ export function BuildUpPlayer({
           </View>
         </Touchable>
         <View style={styles.status}>
-          <Text variant="captionStrong" numberOfLines={2} aria-live="polite" style={styles.caption}>
-            {describeBuildUpStep(steps[stepIndex] ?? buildUp.shot, playersById)}
+          <Text variant="captionStrong" numberOfLines={2} style={styles.caption}>
+            {caption}
           </Text>
           <View style={styles.progress}>
             {steps.map(({ id }, index) => (

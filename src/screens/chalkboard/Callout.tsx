@@ -25,7 +25,6 @@ export function Callout({ mark, player, projection }: CalloutProps): ReactElemen
   return (
     <View
       testID="callout"
-      aria-live="polite"
       onLayout={handleLayout}
       style={[
         styles.callout,

@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { TeamBadge } from '@/components/match/TeamBadge';
 import { getPlayerName, joinDetails } from '@/components/pitch';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { formatMinuteLabel } from '@/stats';
@@ -28,8 +29,9 @@ export function GoalTakeover({ data, teamId }: { data: MatchData; teamId: string
     (isHome ? match.homeScore : match.awayScore) - 1
   ];
   const scorer = goal && playersById.get(goal.event.playerId ?? '');
+  useAnnouncement(joinDetails([t('secondScreen.goal'), formatMatchTitle(match)]));
   return (
-    <Animated.View role="alert" aria-live="assertive" entering={FadeIn} style={StyleSheet.absoluteFill}>
+    <Animated.View role="alert" entering={FadeIn} style={StyleSheet.absoluteFill}>
       <LinearGradient
         colors={[getBackdropColour(colours.fill, theme), theme.colours.background]}
         style={[styles.content, { padding: 32 * scale }]}

@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Text } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { ExportOutcome } from './export/useExport';
 
@@ -23,7 +24,7 @@ export function OutcomeNotice({ outcome }: { outcome: ExportOutcome }): ReactEle
   const { icon, tone } = getAppearance(outcome);
   const message = t(`share.outcomes.${outcome}`);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: colours[`${tone}Soft`] }]}>

@@ -6,6 +6,7 @@ import { Button, Logo, Screen, ScreenFooter, ScreenHeader, ScreenScrollView, Tex
 import { spacing } from '@/config/theme';
 import { showToast } from '@/context/toast';
 import { takePendingAction } from '@/hooks/useAccess';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { getBillingFailure, useEntitlement, useOffers, usePurchase } from '@/hooks/useSubscription';
 import type { RootScreenProps } from '@/navigation/types';
@@ -42,6 +43,8 @@ export function SubscribeScreen({ navigation, route }: RootScreenProps<'Subscrib
 
   const isCovered = currentTier === selectedTier || currentTier === 'patron';
   const failure = purchase.error && getBillingFailure(purchase.error);
+  const failureMessage = failure && t(`subscribe.purchaseFailures.${failure}`);
+  useAnnouncement(failureMessage);
   const buyLabel = isCovered
     ? t('subscribe.owned', { tier: t(`subscribe.tiers.${currentTier}`) })
     : t('subscribe.buy', { tier: t(`subscribe.tiers.${selectedTier}`) });
@@ -77,7 +80,7 @@ export function SubscribeScreen({ navigation, route }: RootScreenProps<'Subscrib
               align="center"
               style={styles.failure}
             >
-              {t(`subscribe.purchaseFailures.${failure}`)}
+              {failureMessage}
             </Text>
           )}
           <Button

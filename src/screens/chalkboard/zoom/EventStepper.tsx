@@ -6,6 +6,7 @@ import { PlayerDisc } from '@/components/match/PlayerDisc';
 import { describeEvent } from '@/components/pitch';
 import { IconButton, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import type { AnalyzedEvent } from '@/stats';
@@ -21,10 +22,11 @@ function EventSummary({ data, event }: { data: MatchData; event: AnalyzedEvent }
   const colours = useMatchColours(data.match).getByTeamId(event.teamId);
   const player = data.playersById.get(event.playerId ?? '');
   const { title, detail } = describeEvent(event, player);
+  useAnnouncement(`${title}, ${detail}`);
   return (
     <>
       <PlayerDisc shirtNumber={player?.shirtNumber} colours={colours} size={36} />
-      <View testID="selected-event" aria-live="polite" style={styles.labels}>
+      <View testID="selected-event" style={styles.labels}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {title}
         </Text>

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { MinutePill } from '@/components/match/MinutePill';
 import { describeOutcome } from '@/components/pitch';
-import { describeScore } from '@/components/timeline/markerDescriptions';
+import { describeMarker, describeScore } from '@/components/timeline/markerDescriptions';
 import { MarkerIcon } from '@/components/timeline/MarkerIcon';
 import { isKeyMarker, type Marker } from '@/components/timeline/markers';
 import { Button, IconButton, Sheet, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { useAccess } from '@/hooks/useAccess';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import type { HubTabProps } from '@/navigation/types';
@@ -45,6 +46,7 @@ export function MarkerSheet({ data, markers, marker, onSelect }: MarkerSheetProp
   const index = steps.indexOf(marker);
   const previous = steps[index - 1];
   const next = steps[index + 1];
+  useAnnouncement(describeMarker(data, marker), { isSilentOnMount: true });
 
   const openPlayer = (playerId: string): void => {
     onSelect(null);
@@ -59,7 +61,7 @@ export function MarkerSheet({ data, markers, marker, onSelect }: MarkerSheetProp
     <Sheet onClose={() => onSelect(null)}>
       <View style={styles.header}>
         <MinutePill label={formatMinuteLabel(event)} />
-        <View aria-live="polite" style={styles.titles}>
+        <View style={styles.titles}>
           <Text role="heading" variant="heading">
             {t(`timeline.kind.${kind}`)}
           </Text>

@@ -156,6 +156,14 @@ describe('the marker sheet', () => {
     expect(await screen.findByText('Shot off target')).toBeOnTheScreen();
   });
 
+  test("VoiceOver's double tap opens a shot tick", async () => {
+    await renderTimeline({ events });
+
+    fireEvent(screen.getByRole('button', { name: /^26', Shot off target/ }), 'accessibilityTap');
+
+    expect(await screen.findByText('Shot off target')).toBeOnTheScreen();
+  });
+
   test('Next skips shots on the way to the next key event', async () => {
     await renderTimeline({ events });
     activateMarker(/^21', Goal/);
