@@ -19,6 +19,7 @@ BLOCKED, END_X, END_Y = 82, 140, 141
 
 # Shirt number to formation place in a 4-4-2. Place 0 is the bench.
 FORMATION_PLACES = {1: 1, 3: 3, 8: 8, 9: 9, 12: 0, 13: 0}
+SUBSTITUTE_POSITIONS = {12: "Striker", 13: "Goalkeeper"}
 PERIOD_STAT_NAMES = ["first_half", "second_half", "first_half_extra", "second_half_extra"]
 
 
@@ -133,6 +134,7 @@ def build_f7(period_count, score):
                 PlayerRef=player_id,
                 ShirtNumber=shirt_number,
                 Status="Start" if formation_place else "Sub",
+                **({} if formation_place else {"SubPosition": SUBSTITUTE_POSITIONS[shirt_number]}),
             )
             name = add_element(add_element(team, "Player", uID=player_id), "PersonName")
             add_element(name, "First", side)

@@ -60,13 +60,13 @@ def build_lineup(team_id):
     return {"team_id": team_id, "team_name": TEAM_NAMES[team_id], "lineup": players}
 
 
-def build_statsbomb_files(events):
+def build_statsbomb_files(events, is_in_play=False):
     all_events = [build_starting_xi(HOME), build_starting_xi(AWAY)]
     for period in (1, 2):
         all_events.append(build_event(HALF_START, period=period, seconds=0))
         all_events += [event for event in events if event["period"] == period]
         all_events.append(build_event(HALF_END, period=period, seconds=3000))
     return {
-        "eventsFile": json.dumps(all_events, indent=1).encode(),
+        "eventsFile": json.dumps(all_events[:-1] if is_in_play else all_events, indent=1).encode(),
         "lineupsFile": json.dumps([build_lineup(AWAY), build_lineup(HOME)], indent=1).encode(),
     }

@@ -8,6 +8,7 @@ from tests.imports.opta_files import (
     FORMATION_PLACES,
     HOME,
     MATCH_ID,
+    SUBSTITUTE_POSITIONS,
     TEAM_NAMES,
     add_element,
     add_period_markers,
@@ -33,11 +34,12 @@ MA_MATCH_INFO = {
 }
 
 
-def build_statsperform_files(actions, syntax):
-    events = [build_ma3_event(action) for action in add_period_markers(actions, period_count=2)]
+def build_statsperform_files(actions, syntax, is_in_play=False):
+    events = [build_ma3_event(action) for action in add_period_markers(actions, period_count=2, is_in_play=is_in_play)]
+    periods = [MA_PERIODS[0], {"id": 2, "start": MA_PERIODS[1]["start"]}] if is_in_play else MA_PERIODS
     if syntax == "json":
-        return {"eventsFile": build_ma3_json(events), "lineupsFile": build_ma1_json()}
-    return {"eventsFile": build_ma3_xml(events), "lineupsFile": build_ma1_xml()}
+        return {"eventsFile": build_ma3_json(events), "lineupsFile": build_ma1_json(periods)}
+    return {"eventsFile": build_ma3_xml(events), "lineupsFile": build_ma1_xml(periods)}
 
 
 def build_ma3_event(action):
@@ -69,7 +71,11 @@ def build_ma1_players(team_id):
             "matchName": f"Player {shirt_number}",
             "firstName": "Player",
             "lastName": str(shirt_number),
-            **({"formationPlace": formation_place} if formation_place else {}),
+            **(
+                {"formationPlace": formation_place}
+                if formation_place
+                else {"subPosition": SUBSTITUTE_POSITIONS[shirt_number]}
+            ),
         }
         for shirt_number, formation_place in FORMATION_PLACES.items()
     ]
@@ -79,9 +85,9 @@ def build_ma3_json(events):
     return json.dumps({"matchInfo": MA_MATCH_INFO, "liveData": {"event": events}}).encode()
 
 
-def build_ma1_json():
+def build_ma1_json(periods):
     live_data = {
-        "matchDetails": {"period": MA_PERIODS, "scores": {"total": {"home": 0, "away": 0}}},
+        "matchDetails": {"period": periods, "scores": {"total": {"home": 0, "away": 0}}},
         "lineUp": [
             {"contestantId": team_id, "formationUsed": "442", "player": build_ma1_players(team_id)}
             for team_id in TEAM_NAMES
@@ -113,12 +119,12 @@ def build_ma3_xml(events):
     return serialize_xml(root)
 
 
-def build_ma1_xml():
+def build_ma1_xml(periods):
     root = build_ma_xml_root("match")
     live_data = add_element(root, "liveData")
-    periods = add_element(add_element(live_data, "matchDetails"), "periods")
-    for period in MA_PERIODS:
-        add_element(periods, "period", **period)
+    parent = add_element(add_element(live_data, "matchDetails"), "periods")
+    for period in periods:
+        add_element(parent, "period", **period)
     for team_id in TEAM_NAMES:
         lineup = add_element(live_data, "lineUp", contestantId=team_id, formationUsed=442)
         for player in build_ma1_players(team_id):

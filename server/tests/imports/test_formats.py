@@ -122,14 +122,19 @@ def test_statsbomb_lineups_of_other_teams_are_refused():
 
 
 @pytest.mark.parametrize(
-    ("sample_name", "period_end"),
-    [("statsperform xml", b' end="2026-01-10T16:50:00Z"'), ("statsperform json", b', "end": "2026-01-10T16:50:00Z"')],
+    ("sample_name", "period_start", "lineup_event"),
+    [
+        ("opta", b'type_id="32"', b'type_id="34"'),
+        ("statsperform xml", b'typeId="32"', b'typeId="34"'),
+        ("statsperform json", b'"typeId": 32', b'"typeId": 34'),
+        ("statsbomb", b'"id": 18', b'"id": 35'),
+    ],
 )
-def test_statsperform_period_in_play_is_named(sample_name, period_end):
-    content = get_files(sample_name)["lineupsFile"].replace(period_end, b"")
+def test_file_from_before_kickoff_is_named(sample_name, period_start, lineup_event):
+    content = get_files(sample_name)["eventsFile"].replace(period_start, lineup_event)
 
-    with pytest.raises(InvalidImportError, match="lineupsFile has a period without an end"):
-        parse_sample(sample_name, lineupsFile=content)
+    with pytest.raises(InvalidImportError, match="Upload it after kick-off"):
+        parse_sample(sample_name, eventsFile=content)
 
 
 def test_missing_attribute_is_named():

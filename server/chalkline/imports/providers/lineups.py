@@ -22,6 +22,17 @@ POSITIONS_BY_GROUP = {
     PositionType.Attacker: Position.FW,
     PositionType.Unknown: Position.MF,
 }
+POSITIONS_BY_NAME = {
+    "Goalkeeper": Position.GK,
+    "Defender": Position.DF,
+    "Wing Back": Position.DF,
+    "Defensive Midfielder": Position.MF,
+    "Midfielder": Position.MF,
+    "Attacking Midfielder": Position.MF,
+    "Attacker": Position.FW,
+    "Forward": Position.FW,
+    "Striker": Position.FW,
+}
 
 
 def map_position(position_type: PositionType) -> Position:
@@ -39,21 +50,24 @@ def map_team(team: Team, provider: Provider, header: MatchHeader, colour_hex: st
 
 
 def map_players(team: Team, provider: Provider, header: MatchHeader) -> list[PlayerRecord]:
-    """Return the players who played, starters first. kloppy knows no position for an unused substitute."""
+    """Return the players whose position is known, starters first. StatsBomb states none for an unused substitute."""
     records = [
         PlayerRecord(
             id=qualify_id(provider, player.player_id),
             name=header.player_names.get(player.player_id, player.full_name),
             team_id=qualify_id(provider, team.team_id),
             shirt_number=player.jersey_no,
-            position=map_position(position_type),
+            position=position,
             is_starter=player.starting,
         )
         for player in team.players
-        if (position_type := _get_first_position(player))
+        if (position := _find_position(player, header))
     ]
     return sorted(records, key=lambda record: (not record.is_starter, list(Position).index(record.position)))
 
 
-def _get_first_position(player: Player) -> PositionType | None:
-    return next(filter(None, player.positions.items.values()), None)
+def _find_position(player: Player, header: MatchHeader) -> Position | None:
+    """The file's position comes first, because kloppy gives a substitute that of the replaced player."""
+    stated_position = POSITIONS_BY_NAME.get(header.substitute_positions.get(player.player_id, ""))
+    played_positions = map(map_position, filter(None, player.positions.items.values()))
+    return stated_position or next(played_positions, None)

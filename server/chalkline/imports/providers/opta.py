@@ -12,6 +12,7 @@ from chalkline.imports.providers.source import (
     PERIOD_START_TYPE_ID,
     MatchHeader,
     ProviderMatch,
+    require_kickoff,
     require_periods,
     require_same_match,
 )
@@ -32,6 +33,7 @@ def load_opta_match(events_content: bytes, lineups_content: bytes) -> ProviderMa
     require_same_match(game.attrib["id"], header.match_id)
     period_starts = game.findall(f"Event[@type_id='{PERIOD_START_TYPE_ID}']")
     started_periods = {int(event.attrib["period_id"]) for event in period_starts}
+    require_kickoff(started_periods)
     if SHOOTOUT_PERIOD in started_periods:
         _mark_shootout(document)
     dataset = opta.load(f7_data=BytesIO(tostring(f7)), f24_data=BytesIO(tostring(f24)), coordinates="opta")
@@ -64,5 +66,9 @@ def _read_header(document: Element) -> MatchHeader:
             player.attrib["uID"].removeprefix("p"): known_name
             for player in document.findall("Team/Player")
             if (known_name := player.findtext("PersonName/Known"))
+        },
+        substitute_positions={
+            player.attrib["PlayerRef"].removeprefix("p"): player.attrib["SubPosition"]
+            for player in document.findall("MatchData/TeamData/PlayerLineUp/MatchPlayer[@SubPosition]")
         },
     )

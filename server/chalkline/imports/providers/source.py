@@ -25,6 +25,8 @@ class MatchHeader:
     team_short_names: dict[str, str] = field(default_factory=dict)
     team_colours: dict[str, str] = field(default_factory=dict)
     player_names: dict[str, str] = field(default_factory=dict)
+    # In the provider's words, such as "Goalkeeper".
+    substitute_positions: dict[str, str] = field(default_factory=dict)
 
 
 @dataclass(frozen=True)
@@ -40,6 +42,11 @@ def require_same_match(events_match_id: str, lineups_match_id: str) -> None:
         raise InvalidImportError(
             f"eventsFile is of match {events_match_id!r}, but lineupsFile is of match {lineups_match_id!r}"
         )
+
+
+def require_kickoff(started_periods: set[int]) -> None:
+    if not started_periods:
+        raise InvalidImportError("eventsFile has no start of a period. Upload it after kick-off.")
 
 
 def require_periods(started_periods: set[int], dataset: EventDataset) -> None:

@@ -14,6 +14,7 @@ from chalkline.imports.providers.source import (
     PERIOD_START_TYPE_ID,
     MatchHeader,
     ProviderMatch,
+    require_kickoff,
     require_periods,
     require_same_match,
 )
@@ -21,6 +22,7 @@ from chalkline.imports.providers.source import (
 Document = Element | dict[str, Any]
 
 EVENT_NUMBER_TYPES = {"id": int, "typeId": int, "periodId": int, "outcome": int, "x": float, "y": float}
+PLACEHOLDER_END = "2200-01-01T00:00:00Z"
 
 
 def load_statsperform_match(events_content: bytes, lineups_content: bytes) -> ProviderMatch:
@@ -31,15 +33,18 @@ def load_statsperform_match(events_content: bytes, lineups_content: bytes) -> Pr
     if not _has_live_data(ma1, xml_tag="lineUp", json_key="lineUp"):
         raise InvalidImportError("lineupsFile is not a Stats Perform MA1 file: it has no lineUp")
 
-    if _has_period_in_play(ma1):
-        raise InvalidImportError("lineupsFile has a period without an end. Upload it again when the period is over.")
-
     header = _read_header(ma1)
     require_same_match(_read_header(ma3).match_id, header.match_id)
+    started_periods = _find_started_periods(ma3)
+    require_kickoff(started_periods)
+    _add_placeholder_ends(ma1)
     dataset = statsperform.load_event(
         ma1_data=_serialize_document(ma1), ma3_data=_serialize_document(ma3), coordinates="opta"
     )
-    require_periods(_find_started_periods(ma3), dataset)
+    for period in dataset.metadata.periods:
+        if period.end_timestamp == datetime.fromisoformat(PLACEHOLDER_END):
+            period.end_timestamp = None
+    require_periods(started_periods, dataset)
     return ProviderMatch(header, dataset)
 
 
@@ -76,12 +81,15 @@ def _has_live_data(document: Document, xml_tag: str, json_key: str) -> bool:
     return json_key in document.get("liveData", {})
 
 
-def _has_period_in_play(ma1: Document) -> bool:
-    """kloppy cannot read such a period, unless a JSON file says that it was suspended."""
+def _add_placeholder_ends(ma1: Document) -> None:
+    """kloppy cannot read a period without an end, unless a JSON file says that the match ended early."""
     if isinstance(ma1, Element):
-        return any("end" not in period.attrib for period in ma1.findall("liveData/matchDetails/periods/period"))
-    periods = ma1["liveData"]["matchDetails"]["period"]
-    return any("end" not in period and "suspension" not in period for period in periods)
+        for element in ma1.findall("liveData/matchDetails/periods/period"):
+            element.attrib.setdefault("end", PLACEHOLDER_END)
+        return
+    for period in ma1["liveData"]["matchDetails"]["period"]:
+        if all(suspension.get("reason") != "early end" for suspension in period.get("suspension", [])):
+            period.setdefault("end", PLACEHOLDER_END)
 
 
 def _find_started_periods(ma3: Document) -> set[int]:
@@ -95,7 +103,7 @@ def _find_started_periods(ma3: Document) -> set[int]:
 def _read_header(document: Document) -> MatchHeader:
     if isinstance(document, Element):
         return _read_xml_header(document)
-    return _read_json_header(document["matchInfo"])
+    return _read_json_header(document)
 
 
 def _read_xml_header(document: Element) -> MatchHeader:
@@ -110,10 +118,14 @@ def _read_xml_header(document: Element) -> MatchHeader:
         team_short_names=_read_short_names(
             [team.attrib for team in document.findall("matchInfo/contestants/contestant")]
         ),
+        substitute_positions=_read_substitute_positions(
+            [player.attrib for player in document.findall("liveData/lineUp/player")]
+        ),
     )
 
 
-def _read_json_header(match_info: dict[str, Any]) -> MatchHeader:
+def _read_json_header(document: dict[str, Any]) -> MatchHeader:
+    match_info = document["matchInfo"]
     competition = match_info.get("competition", {})
     return MatchHeader(
         match_id=match_info["id"],
@@ -123,6 +135,9 @@ def _read_json_header(match_info: dict[str, Any]) -> MatchHeader:
         season_label=match_info.get("tournamentCalendar", {}).get("name"),
         venue=match_info.get("venue", {}).get("longName"),
         team_short_names=_read_short_names(match_info["contestant"]),
+        substitute_positions=_read_substitute_positions(
+            [player for lineup in document["liveData"].get("lineUp", []) for player in lineup["player"]]
+        ),
     )
 
 
@@ -138,3 +153,7 @@ def _read_kickoff(match_info: dict[str, str]) -> datetime | None:
 
 def _read_short_names(contestants: list[dict[str, str]]) -> dict[str, str]:
     return {team["id"]: team["shortName"] for team in contestants if "shortName" in team}
+
+
+def _read_substitute_positions(players: list[dict[str, str]]) -> dict[str, str]:
+    return {player["playerId"]: player["subPosition"] for player in players if "subPosition" in player}
