@@ -5,6 +5,7 @@ import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import replace
+from datetime import timedelta
 
 from cachetools import LRUCache, TTLCache
 from sqlalchemy import update
@@ -21,13 +22,14 @@ from chalkline.matches.changes import ChangeWatcher
 from chalkline.matches.enums import MatchStatus
 from chalkline.matches.ingest import MatchDelivery, apply_delivery, begin_ingest, store_teams
 from chalkline.matches.models import MatchRow
-from chalkline.matches.records import CompetitionRecord, MatchRecord, TeamRecord
+from chalkline.matches.records import CompetitionRecord, MatchRecord, PossessionRecord, TeamRecord
 from chalkline.scheduling import Scheduler
 
 logger = logging.getLogger(__name__)
 
 MAX_CATCH_UP_ROUNDS = 3
-# After these retries, a finished match's `lastEventSeq` is taken to be wrong.
+# A finished match's `lastEventSeq` is taken to be wrong once this time since kick-off and these retries have passed.
+MISSING_EVENT_RETRY_PERIOD = timedelta(hours=6)
 MAX_MISSING_EVENT_RETRIES = 3
 MAX_TRACKED_MATCH_COUNT = 1000
 MAX_TRACKED_FIXTURE_COUNT = 20_000
@@ -130,15 +132,13 @@ class FeedSynchronizer:
         record = delivery.record
         is_finished = record is not None and record.status == MatchStatus.FINISHED
         missing_part = None
-        if is_finished or match_id not in self._recent_possession_fetches:
-            self._recent_possession_fetches[match_id] = True
-            try:
-                delivery = replace(delivery, possession=await self._client.fetch_possession(match_id))
-            except FeedError as error:
-                logger.warning("Possession of match %r was not updated: %s", match_id, error)
-                missing_part = "its possession samples"
-        is_behind = record is not None and record.last_event_seq > delivery.last_seq
-        if is_behind and self.get_failure_count(match_id) < MAX_MISSING_EVENT_RETRIES:
+        if is_finished or match_id not in self._stored_deliveries:
+            possession = await self._fetch_possession(match_id)
+            delivery = replace(delivery, possession=possession or ())
+            missing_part = "its possession samples" if possession is None else None
+        elif match_id not in self._recent_possession_fetches:
+            self._scheduler.start_task(self._sync_possession(match_id))
+        if record and record.last_event_seq > delivery.last_seq and self._should_retry_missing_events(record):
             missing_part = f"its events after seq {delivery.last_seq}"
 
         # A finished match is not polled again, so it stays due until it is complete.
@@ -149,6 +149,27 @@ class FeedSynchronizer:
             await self._record_idle_poll(match_id)
         if not is_complete:
             raise FeedError(f"the feed has not delivered {missing_part}")
+
+    def _should_retry_missing_events(self, record: MatchRecord) -> bool:
+        is_recent = get_current_time() - record.kickoff_utc < MISSING_EVENT_RETRY_PERIOD
+        return is_recent or self.get_failure_count(record.id) < MAX_MISSING_EVENT_RETRIES
+
+    async def _fetch_possession(self, match_id: str) -> list[PossessionRecord] | None:
+        self._recent_possession_fetches[match_id] = True
+        try:
+            return await self._client.fetch_possession(match_id)
+        except FeedError as error:
+            logger.warning("Possession of match %r was not updated: %s", match_id, error)
+            return None
+
+    async def _sync_possession(self, match_id: str) -> None:
+        """Runs beside the polls of a match in play, so that a slow response delays no event."""
+        if possession := await self._fetch_possession(match_id):
+            async with self._open_transaction() as (session, revision):
+                match = await session.get_one(MatchRow, match_id)
+                # The poll that finished the match has stored later samples.
+                if match.status != MatchStatus.FINISHED:
+                    await apply_delivery(session, match, MatchDelivery(possession=possession), revision)
 
     async def _fetch_delivery(self, match_id: str, after_seq: int) -> MatchDelivery:
         """Fetch the events and then the match, again if the match is ahead, so that a score arrives with its goal."""

@@ -170,3 +170,18 @@ async def test_events_that_never_arrive_are_not_requested_forever(feed, synchron
         await poller.backfill_matches()
 
     assert feed.count_requests("^/matches/m1$") == 1 + MAX_MISSING_EVENT_RETRIES
+
+
+async def test_final_events_of_a_recent_match_are_retried_until_they_arrive(
+    feed, synchronizer, poller, client, monkeypatch
+):
+    monkeypatch.setattr(Backoff, "is_waiting", lambda _backoff: False)
+    match = feed.add_match(status="finished", lastEventSeq=1, kickoffUtc=get_current_time().isoformat())
+    await synchronizer.sync_fixtures()
+    for _ in range(MAX_MISSING_EVENT_RETRIES + 1):
+        await poller.backfill_matches()
+    match.events.append(build_event(1))
+
+    await poller.backfill_matches()
+
+    assert len((await get_update(client))["events"]) == 1
