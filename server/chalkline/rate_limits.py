@@ -12,6 +12,7 @@ from limits import parse
 from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
 from limits.errors import StorageError
+from starlette.requests import HTTPConnection
 
 from chalkline.config import Settings
 from chalkline.errors import ApiError
@@ -58,9 +59,9 @@ async def count_request(limiter: MovingWindowRateLimiter, limit: str, key: tuple
     )
 
 
-def get_client_key(request: Request) -> str:
+def get_client_key(connection: HTTPConnection) -> str:
     """Return the client's IPv4 address, or its IPv6 /64 network, which one subscriber controls whole."""
-    host = request.client.host if request.client else ""
+    host = connection.client.host if connection.client else ""
     if "." in host:
         return host
     try:

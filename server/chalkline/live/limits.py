@@ -5,8 +5,8 @@ from http import HTTPStatus
 
 from chalkline.errors import ApiError
 
-# A proxy on this host that forwards no client address makes every viewer look like one of these.
-LOOPBACK_ADDRESSES = ("127.0.0.1", "::1")
+# A proxy on this host that forwards no client address gives every viewer one of these values of `get_client_key`.
+LOOPBACK_ADDRESSES = ("127.0.0.1", "::/64")
 
 
 class ConnectionLimiter:

@@ -10,6 +10,7 @@ from chalkline.errors import ApiError
 from chalkline.live.hub import LiveHub
 from chalkline.live.limits import ConnectionLimiter
 from chalkline.matches.parameters import AfterSeq, DelaySeconds, MatchId
+from chalkline.rate_limits import get_client_key
 
 CLOSE_CODE_MATCH_NOT_FOUND = 4404
 
@@ -48,7 +49,7 @@ async def stream_match(
     limiter: ConnectionLimiter = websocket.app.state.connection_limiter
     await websocket.accept()
     try:
-        with limiter.reserve_connection(websocket.client.host if websocket.client else ""):
+        with limiter.reserve_connection(get_client_key(websocket)):
             async with hub.join_channel(match_id, delay_seconds) as channel:
                 await serve_viewer(websocket, channel.stream_messages(after_seq), settings.socket_send_timeout_seconds)
     except ApiError as error:

@@ -41,9 +41,11 @@ class CachedResponse:
     match_id: str | None
     revision: int
     expires_at: float
+    # A client chooses the length of the URL, which the cache keeps as the key.
+    url_length: int
 
     def get_size(self) -> int:
-        return len(self.body) + len(self.gzip_body) + ENTRY_OVERHEAD_BYTES
+        return len(self.body) + len(self.gzip_body) + self.url_length + ENTRY_OVERHEAD_BYTES
 
     def create_response(self, request_headers: Headers) -> Response:
         headers = {"etag": self.etag, "cache-control": CACHE_CONTROL, "vary": "Accept-Encoding"}
@@ -93,7 +95,8 @@ class ResponseCache:
             finally:
                 del self._pending_loads[key, revision]
             etag = f'W/"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'
-            entry = CachedResponse(body, gzip_body, etag, match_id, revision, expires_at)
+            url_length = len(scope["path"]) + len(scope["query_string"])
+            entry = CachedResponse(body, gzip_body, etag, match_id, revision, expires_at, url_length)
             if entry.get_size() <= self._entries.maxsize:
                 self._entries[key] = entry
             return entry

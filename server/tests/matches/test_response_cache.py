@@ -1,5 +1,6 @@
 import pytest
 
+from chalkline.matches.response_cache import ResponseCache
 from tests.harness.viewers import get_update
 
 pytestmark = pytest.mark.anyio
@@ -75,3 +76,13 @@ async def test_cached_response_allows_other_origins(client):
     response = await client.get(PATH, headers={"Origin": "http://localhost:8081"})
 
     assert response.headers["Access-Control-Allow-Origin"] == "*"
+
+
+async def test_url_counts_toward_the_size_limit(app, client, monkeypatch):
+    monkeypatch.setattr("chalkline.matches.response_cache.LIFETIME_SECONDS", 600)
+    cache = app.state.response_cache = ResponseCache(app.state.session_factory, app.state.change_watcher, 10_000)
+    query = "a" * 10_000
+
+    await client.get(f"{PATH}?{query}")
+
+    assert cache.find_fresh_entry({"path": PATH, "query_string": query.encode()}) is None
