@@ -75,7 +75,7 @@ def get_seq(raw_record: object) -> int:
 
 def create_http_client(settings: Settings) -> httpx2.AsyncClient:
     api_key = settings.feed_api_key
-    headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
+    headers = {"Authorization": f"Bearer {api_key.get_secret_value().strip()}"} if api_key else {}
     # FeedClient limits each whole request, which the per-read timeouts of this client would not.
     return httpx2.AsyncClient(base_url=str(settings.feed_url), headers=headers, timeout=None)
 

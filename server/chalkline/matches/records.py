@@ -29,12 +29,17 @@ def convert_to_utc(instant: datetime) -> datetime:
     return instant.astimezone(UTC)
 
 
+def assume_utc(instant: datetime) -> datetime:
+    return convert_to_utc(instant if instant.tzinfo else instant.replace(tzinfo=UTC))
+
+
 def discard_unknown_status(value: object) -> object:
     return value if value in list(MatchStatus) else None
 
 
 Id = Annotated[str, StringConstraints(min_length=1, max_length=MAX_ID_LENGTH, pattern=TEXT_PATTERN)]
 PathId = Annotated[str, StringConstraints(min_length=1, max_length=MAX_ID_LENGTH, pattern=PATH_ID_PATTERN)]
+OptionalId = Annotated[Id | None, BeforeValidator(lambda value: value or None)]
 Text = Annotated[str, StringConstraints(max_length=200, pattern=TEXT_PATTERN)]
 Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 Coordinate = Annotated[float, Field(allow_inf_nan=False), AfterValidator(clamp_coordinate)]
@@ -79,7 +84,7 @@ class PlayerRecord(Record):
 class MatchRecord(Record):
     id: PathId
     competition_id: PathId
-    kickoff_utc: Instant
+    kickoff_utc: Annotated[datetime, AfterValidator(assume_utc)]
     home_team_id: Id
     away_team_id: Id
     status: Annotated[MatchStatus | None, BeforeValidator(discard_unknown_status)] = None
@@ -112,7 +117,7 @@ class EventRecord(SequencedRecord):
     minute: Minute
     second: int = Field(ge=0, le=59)
     team_id: Id
-    player_id: Id | None = None
+    player_id: OptionalId = None
     type: EventType
     outcome: EventOutcome
     x: Coordinate
@@ -120,7 +125,7 @@ class EventRecord(SequencedRecord):
     end_x: Coordinate | None = None
     end_y: Coordinate | None = None
     card_colour: CardColour | None = None
-    related_player_id: Id | None = None
+    related_player_id: OptionalId = None
     set_piece: SetPiece | None = None
     is_deleted: bool = False
     is_own_goal: bool = False

@@ -24,8 +24,9 @@ async def fetch_competitions(feed, api_key="secret-key", timeout_seconds=30, att
     return errors
 
 
-async def test_api_key_travels_as_a_bearer_token(feed):
-    await fetch_competitions(feed, api_key="secret-key")
+@pytest.mark.parametrize("api_key", ["secret-key", "secret-key\r\n"], ids=["plain", "with a line end"])
+async def test_api_key_travels_as_a_bearer_token(feed, api_key):
+    await fetch_competitions(feed, api_key=api_key)
 
     assert feed.requests == [("/competitions", "Bearer secret-key")]
 

@@ -28,6 +28,20 @@ async def test_event_without_a_known_player_is_kept(ingest_event, player_id):
     assert (await ingest_event(playerId=player_id)).get("playerId") == player_id
 
 
+async def test_empty_player_ids_mean_no_player(ingest_event):
+    event = await ingest_event(playerId="", relatedPlayerId="")
+
+    assert event.keys().isdisjoint(["playerId", "relatedPlayerId"])
+
+
+async def test_kickoff_without_a_time_zone_is_utc(feed, sync_feed, client):
+    feed.add_match(kickoffUtc="2024-09-14T14:00:00")
+
+    await sync_feed()
+
+    assert (await get_update(client))["match"]["kickoffUtc"] == "2024-09-14T14:00:00Z"
+
+
 @pytest.mark.parametrize("end_y", [None, 40])
 async def test_pass_without_a_complete_end_point_is_kept_without_one(ingest_event, end_y):
     event = await ingest_event(endX=None, endY=end_y)
