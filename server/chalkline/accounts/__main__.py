@@ -12,6 +12,7 @@ from pydantic import ValidationError
 from chalkline.accounts.manager import open_operator_manager
 from chalkline.config import load_settings
 from chalkline.database import open_database
+from chalkline.schema_version import SchemaVersionError, check_schema_version
 
 
 def read_password() -> str:
@@ -29,6 +30,7 @@ async def run_command(command: str, email: str) -> None:
         open_database(settings.database_url) as session_factory,
         open_operator_manager(session_factory, settings) as manager,
     ):
+        await check_schema_version(session_factory)
         if command == "create":
             await manager.create(BaseUserCreate(email=email, password=read_password()))
             print(f"Created operator {email}")
@@ -47,6 +49,8 @@ def main() -> None:
     arguments = parser.parse_args()
     try:
         asyncio.run(run_command(arguments.command, arguments.email))
+    except SchemaVersionError as error:
+        sys.exit(f"error: {error}")
     except UserAlreadyExists:
         sys.exit(f"error: operator {arguments.email} already exists")
     except UserNotExists:

@@ -52,3 +52,9 @@ async def test_deleted_operator_is_logged_out(run_command, operator_client):
     await run_command("delete", OPERATOR_EMAIL)
 
     assert (await operator_client.get("/feedback")).status_code == 401
+
+
+async def test_empty_database_names_the_migration_command(run_command, settings, tmp_path):
+    settings.database_url = f"sqlite:///{tmp_path / 'empty.db'}"
+
+    assert "alembic upgrade head" in await run_command("create", OPERATOR_EMAIL)
