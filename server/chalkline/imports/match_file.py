@@ -7,6 +7,7 @@ from pydantic import ValidationError
 
 from chalkline.imports.documents import parse_json
 from chalkline.imports.errors import InvalidImportError
+from chalkline.matches.enums import MatchStatus
 from chalkline.matches.parsing import parse_events, parse_records
 from chalkline.matches.records import (
     CompetitionRecord,
@@ -44,6 +45,11 @@ def parse_match_file(content: bytes) -> ParsedMatch:
         first_error = error.errors()[0]
         field_path = ".".join(map(str, first_error["loc"])) or "top level"
         raise InvalidImportError(f"eventsFile is not a valid match file: {field_path}: {first_error['msg']}") from error
+
+    if raw_file.match.status is None:
+        raise InvalidImportError(
+            f"eventsFile is not a valid match file: match.status must be {' or '.join(MatchStatus)}"
+        )
 
     context = f"match {raw_file.match.id}"
     team_ids = [team.id for team in raw_file.teams]

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from sqlmodel import func, select
+from sqlmodel import func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from chalkline.matches.enums import DataSource
@@ -63,6 +63,12 @@ async def store_competition(session: AsyncSession, match_file: MatchFile) -> Non
             competition.sqlmodel_update(dict(record))
 
 
+async def is_feed_team(session: AsyncSession, team_id: str) -> bool:
+    is_playing = or_(MatchRow.home_team_id == team_id, MatchRow.away_team_id == team_id)
+    statement = select(MatchRow.id).where(is_playing, MatchRow.source == DataSource.FEED).limit(1)
+    return (await session.exec(statement)).first() is not None
+
+
 async def store_fixture(session: AsyncSession, match_file: MatchFile, revision: int) -> MatchRow:
     record = match_file.match
     if {team.id for team in match_file.teams} != {record.home_team_id, record.away_team_id}:
@@ -71,7 +77,7 @@ async def store_fixture(session: AsyncSession, match_file: MatchFile, revision: 
     if match and match.source == DataSource.FEED:
         raise MatchFileError(f"Match {record.id!r} comes from the feed, so an import cannot replace it.")
     await store_competition(session, match_file)
-    await store_teams(session, match_file.teams)
+    await store_teams(session, [team for team in match_file.teams if not await is_feed_team(session, team.id)])
     if match is None:
         match = create_match_row(match_file.competition, record, DataSource.IMPORT)
         match.revision = revision

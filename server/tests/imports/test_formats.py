@@ -177,6 +177,13 @@ def test_invalid_field_of_a_match_file_is_named():
         parse_sample("chalkline", eventsFile=content)
 
 
+def test_unknown_status_of_a_match_file_is_named():
+    content = json.dumps(build_match_file(status="FT")).encode()
+
+    with pytest.raises(InvalidImportError, match=r"match\.status must be scheduled or "):
+        parse_sample("chalkline", eventsFile=content)
+
+
 def test_match_file_with_only_invalid_events_is_refused():
     content = json.dumps(build_match_file([build_event(type="Pass")])).encode()
 

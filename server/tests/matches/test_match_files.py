@@ -56,6 +56,15 @@ async def test_match_of_the_feed_is_refused(feed, sync_feed, store_match):
         await store_match()
 
 
+async def test_team_of_the_feed_keeps_its_name(feed, sync_feed, store_match, client):
+    feed.add_match()
+    await sync_feed()
+
+    await store_match(id="m2", teams=[build_team("home", name="Former name"), build_team("away")])
+
+    assert (await get_update(client))["match"]["homeTeam"]["name"] == "home club"
+
+
 async def test_teams_must_be_those_of_the_match(store_match):
     with pytest.raises(MatchFileError, match="homeTeamId"):
         await store_match(teams=[build_team("home"), build_team("third")])

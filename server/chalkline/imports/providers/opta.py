@@ -31,7 +31,7 @@ def load_opta_match(events_content: bytes, lineups_content: bytes) -> ProviderMa
 
     header = _read_header(document)
     require_same_match(game.attrib["id"], header.match_id)
-    period_starts = game.findall(f"Event[@type_id='{PERIOD_START_TYPE_ID}']")
+    period_starts = [event for event in game.iter("Event") if int(event.attrib["type_id"]) == PERIOD_START_TYPE_ID]
     started_periods = {int(event.attrib["period_id"]) for event in period_starts}
     require_kickoff(started_periods)
     if SHOOTOUT_PERIOD in started_periods:
