@@ -132,11 +132,13 @@ class FeedSynchronizer:
         record = delivery.record
         is_finished = record is not None and record.status == MatchStatus.FINISHED
         missing_part = None
-        if is_finished or match_id not in self._stored_deliveries:
+        is_possession_due = match_id not in self._recent_possession_fetches
+        has_stored_delivery = match_id in self._stored_deliveries
+        if is_finished or (is_possession_due and not has_stored_delivery):
             possession = await self._fetch_possession(match_id)
             delivery = replace(delivery, possession=possession or ())
             missing_part = "its possession samples" if possession is None else None
-        elif match_id not in self._recent_possession_fetches:
+        elif is_possession_due:
             self._scheduler.start_task(self._sync_possession(match_id))
         if record and record.last_event_seq > delivery.last_seq and self._should_retry_missing_events(record):
             missing_part = f"its events after seq {delivery.last_seq}"
