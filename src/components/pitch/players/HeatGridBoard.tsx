@@ -10,7 +10,6 @@ import { applyOpacity } from '@/utils/teamColours';
 import { Figure, Touchable } from '../../ui';
 import { Pitch } from '../Pitch';
 import { projectBounds, type PitchProjection } from '../projection';
-import { getReveal } from './reveal';
 
 const MIN_CELL_OPACITY = 0.08;
 /** White figures keep a contrast of 4.5 up to this opacity. */
@@ -31,18 +30,11 @@ function describeCell(cellIndex: number, count: number): string {
 interface HeatGridBoardProps {
   heatGrid: readonly number[];
   projection: PitchProjection;
-  /** From 0 to 1. Cells appear column by column, in the direction of attack. */
-  progress?: number;
   onPressCell?: (cellIndex: number) => void;
 }
 
 /** The 6 by 4 grid of on-ball events. Cells without any stay empty. */
-export function HeatGridBoard({
-  heatGrid,
-  projection,
-  progress = 1,
-  onPressCell,
-}: HeatGridBoardProps): ReactElement {
+export function HeatGridBoard({ heatGrid, projection, onPressCell }: HeatGridBoardProps): ReactElement {
   const { t } = useTranslation();
   const { markScale } = projection;
   const maxCount = Math.max(...heatGrid);
@@ -59,7 +51,6 @@ export function HeatGridBoard({
     const fill = {
       borderRadius: 4 * markScale,
       backgroundColor: applyOpacity(pitchColours.success, opacity),
-      opacity: getReveal(progress, cellIndex % GRID_COLUMN_COUNT, GRID_COLUMN_COUNT),
     };
     const content = (
       <View style={[styles.fill, fill]}>

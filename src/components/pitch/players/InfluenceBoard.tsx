@@ -10,7 +10,6 @@ import { Pitch } from '../Pitch';
 import type { PitchProjection } from '../projection';
 import { PlayerMarker } from './PlayerMarker';
 import { layOutPlayerNodes } from './playerNodes';
-import { getReveal } from './reveal';
 
 const MAX_RADIUS = 16.5;
 
@@ -20,8 +19,6 @@ interface InfluenceBoardProps {
   /** The team's colours for the dark theme. */
   colours: TeamColours;
   projection: PitchProjection;
-  /** From 0 to 1. Players appear in turn, the most influential last. */
-  progress?: number;
   onPressPlayer?: (playerId: string) => void;
 }
 
@@ -31,7 +28,6 @@ export function InfluenceBoard({
   aggregate,
   colours,
   projection,
-  progress = 1,
   onPressPlayer,
 }: InfluenceBoardProps): ReactElement {
   const { t } = useTranslation();
@@ -45,14 +41,13 @@ export function InfluenceBoard({
   return (
     <View>
       <Pitch projection={projection} summary={t('players.influence.summary', { scores })} />
-      {nodes.map((node, index) => (
+      {nodes.map((node) => (
         <PlayerMarker
           key={node.player.id}
           node={node}
           colours={colours}
           markScale={projection.markScale}
           hasRing={node.value > 0 && node.value === nodes[0]?.value}
-          reveal={getReveal(progress, nodes.length - 1 - index, nodes.length)}
           onPress={onPressPlayer}
         />
       ))}

@@ -13,7 +13,6 @@ import { Pitch } from '../Pitch';
 import type { PitchProjection } from '../projection';
 import { PlayerMarker } from './PlayerMarker';
 import { layOutPlayerNodes } from './playerNodes';
-import { getReveal } from './reveal';
 
 /** Weaker links are left out, so that the strong ones stay readable. */
 const MAX_LINK_COUNT = 22;
@@ -29,8 +28,6 @@ interface PassNetworkBoardProps {
   /** The team's colours for the dark theme. */
   colours: TeamColours;
   projection: PitchProjection;
-  /** From 0 to 1. Links appear in turn, the strongest first. */
-  progress?: number;
   onPressPlayer?: (playerId: string) => void;
 }
 
@@ -39,7 +36,6 @@ export function PassNetworkBoard({
   network: { positions, combinations },
   colours,
   projection,
-  progress = 1,
   onPressPlayer,
 }: PassNetworkBoardProps): ReactElement {
   const { t } = useTranslation();
@@ -76,7 +72,7 @@ export function PassNetworkBoard({
               strokeWidth={
                 (MIN_LINK_WIDTH + (MAX_LINK_WIDTH - MIN_LINK_WIDTH) * strength) * projection.markScale
               }
-              strokeOpacity={opacity * getReveal(progress, index, links.length)}
+              strokeOpacity={opacity}
             />
           );
         })}
@@ -87,7 +83,6 @@ export function PassNetworkBoard({
           node={node}
           colours={colours}
           markScale={projection.markScale}
-          reveal={1}
           onPress={onPressPlayer}
         />
       ))}

@@ -16,8 +16,6 @@ interface PlayerMarkerProps {
   colours: TeamColours;
   markScale: number;
   hasRing?: boolean;
-  /** From 0 (hidden) to 1. */
-  reveal: number;
   onPress?: (playerId: string) => void;
 }
 
@@ -27,7 +25,6 @@ export function PlayerMarker({
   colours,
   markScale,
   hasRing,
-  reveal,
   onPress,
 }: PlayerMarkerProps): ReactElement {
   const { player, name, radius } = node;
@@ -37,11 +34,10 @@ export function PlayerMarker({
       <PlayerDisc shirtNumber={player.shirtNumber} colours={colours} size={2 * radius} />
     </View>
   );
-  const discFrame = { left: node.x - radius, top: node.y - radius, opacity: reveal };
+  const discFrame = { left: node.x - radius, top: node.y - radius };
   const labelFrame = {
     left: node.x - (getLabelFrameWidth(name) * markScale) / 2,
     top: node.y + radius + markScale,
-    opacity: reveal,
   };
   return (
     <>
