@@ -25,6 +25,7 @@ export function renderHub(fakeMatch: Partial<FakeMatch> = {}, tier: Tier = 'free
       <Stack.Screen name="Subscribe" component={RouteProbe} />
       <Stack.Screen name="PlayerDetail" component={RouteProbe} />
       <Stack.Screen name="SecondScreen" component={RouteProbe} />
+      <Stack.Screen name="Share" component={RouteProbe} />
     </Stack.Navigator>,
     { tier },
   );

@@ -8,7 +8,8 @@ import type { ShareSubject } from '@/navigation/shareSubject';
 import { IconButton } from '../ui';
 
 interface ShareButtonProps {
-  subject: ShareSubject;
+  /** A function is called at the press, before a purchase can change what the screen shows. */
+  subject: ShareSubject | (() => ShareSubject);
   /** Replaces "Share" for screen readers, where a screen has several of these buttons. */
   label?: string;
   isFilled?: boolean;
@@ -19,6 +20,12 @@ export function ShareButton({ subject, label, isFilled }: ShareButtonProps): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isUnlocked, requireAccess } = useAccess('share');
+
+  const openComposer = (): void => {
+    const params = { subject: typeof subject === 'function' ? subject() : subject };
+    requireAccess(() => navigation.navigate('Share', params));
+  };
+
   return (
     <IconButton
       icon="share-outline"
@@ -26,7 +33,7 @@ export function ShareButton({ subject, label, isFilled }: ShareButtonProps): Rea
       size={isFilled ? 19 : undefined}
       isFilled={isFilled}
       isLocked={!isUnlocked}
-      onPress={() => requireAccess(() => navigation.navigate('Share', { subject }))}
+      onPress={openComposer}
     />
   );
 }

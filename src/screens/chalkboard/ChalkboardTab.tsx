@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { getPeriod } from '@/context/period';
+import type { ShareSubject } from '@/navigation/shareSubject';
 import type { HubTabProps } from '@/navigation/types';
 import type { EventFilter } from '@/stats';
 
@@ -18,16 +19,14 @@ export function ChalkboardTab({ navigation, route }: HubTabProps<'Chalkboard'>):
     [navigation],
   );
 
-  const handleShare = (): void => {
+  const getShareSubject = (): ShareSubject => {
     const matchId = data.match.id;
     const { range, isComparingHalves } = getPeriod(matchId);
-    navigation.navigate('Share', {
-      subject: isComparingHalves
-        ? { kind: 'halves', matchId, filter }
-        : { kind: 'chalkboard', matchId, filter, range },
-    });
+    return isComparingHalves
+      ? { kind: 'halves', matchId, filter }
+      : { kind: 'chalkboard', matchId, filter, range };
   };
-  useHubShare(filter.categories.length > 0 ? handleShare : null);
+  useHubShare(getShareSubject, filter.categories.length > 0);
 
   return <Chalkboard data={data} filter={filter} onFilterChange={handleFilterChange} />;
 }

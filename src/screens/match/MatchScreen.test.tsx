@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getPeriod, FULL_MATCH_PERIOD } from '@/context/period';
 import { takePendingAction } from '@/hooks/useAccess';
+import { saveEntitlement } from '@/storage/entitlement';
 import { buildCompetition, buildEvent, buildMatch, buildPlayer, MATCH_ID } from '@/testing/builders';
+import { buildEntitlement } from '@/testing/render';
 import { renderHub } from '@/testing/renderHub';
 
 const BASIC_MATCH = buildMatch({ competition: buildCompetition({ coverageLevel: 'basic' }) });
@@ -40,6 +42,17 @@ test('the action after a purchase opens the tab that was locked', async () => {
   act(() => takePendingAction()?.());
 
   expect(screen.getByRole('tab', { name: /^Build-ups/, includeHiddenElements: true })).toBeSelected();
+});
+
+test('the action after a purchase shares the board that was on screen', async () => {
+  renderHub();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Chalkboard' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+
+  act(() => saveEntitlement(buildEntitlement({ tier: 'full' })));
+  act(() => takePendingAction()?.());
+
+  expect(await screen.findByText(/^Share .*"categories":\["shots"\]/)).toBeOnTheScreen();
 });
 
 test('a subscriber opens Second Screen from the header', async () => {

@@ -45,11 +45,10 @@ const Players = memo(function Players({ data, range, navigation }: PlayersProps)
   const [view, setView] = useState<ShapeView>('influence');
   const hasFullCoverage = match.competition.coverageLevel === 'full';
 
-  const share = (): void => navigation.navigate('Share', { subject: { kind: view, matchId, teamId, range } });
   const openPlayer = (playerId: string): void => navigation.navigate('PlayerDetail', { matchId, playerId });
   const openPasses = (passPair: [string, string]): void =>
     navigation.navigate('Chalkboard', { filter: { teamId, categories: ['passes'], passPair } });
-  useHubShare(hasFullCoverage ? share : null);
+  useHubShare(() => ({ kind: view, matchId, teamId, range }), hasFullCoverage);
 
   const teamProps = { data, teamId, aggregate };
   const teamSwitch = <TeamSwitch match={match} teamId={teamId} onChange={setTeamId} />;

@@ -10,6 +10,7 @@ import {
   Legend,
   summarizeEvents,
 } from '@/components/pitch';
+import { ShareButton } from '@/components/share/ShareButton';
 import { QueryState, Screen, ScreenFooter, ScreenHeader, Skeleton, SkeletonBlock } from '@/components/ui';
 import { pitchColours } from '@/config/theme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -31,7 +32,7 @@ function PitchZoom({
   params: RootStackParamList['PitchZoom'];
 }): ReactElement {
   const { analysis, playersById } = data;
-  const { range } = params;
+  const { matchId, range } = params;
   const filter = useResolvedFilter(params.filter, data);
   const [frame, handleLayout] = useLayoutSize();
   const [selectedEventId, setSelectedEventId] = useState(params.selectedEventId);
@@ -47,7 +48,12 @@ function PitchZoom({
 
   return (
     <>
-      <ScreenHeader isModal title={getSubjectName(filter, data)} subtitle={subtitle} />
+      <ScreenHeader
+        isModal
+        title={getSubjectName(filter, data)}
+        subtitle={subtitle}
+        actions={<ShareButton subject={{ kind: 'chalkboard', matchId, filter, range }} />}
+      />
       <View testID="pitch-frame" onLayout={handleLayout} style={styles.frame}>
         <View style={StyleSheet.absoluteFill}>
           {frame.width > 0 && (
