@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { Match } from '@/api/generated';
+import { isInPlay } from '@/utils/matchStatus';
 
 import { useLatestCallback } from './useLatestCallback';
 
@@ -11,7 +12,8 @@ export function useGoalListener(match: Match | undefined, onGoal: (teamId: strin
   useEffect(() => {
     const previous = previousMatchRef.current;
     previousMatchRef.current = match;
-    if (!match || previous?.id !== match.id || previous.status === 'finished') return;
+    // A stored match that catches up with its final score has no new goal.
+    if (!match || previous?.id !== match.id || !isInPlay(match)) return;
     if (match.homeScore > previous.homeScore) handleGoal(match.homeTeamId);
     else if (match.awayScore > previous.awayScore) handleGoal(match.awayTeamId);
   }, [match, handleGoal]);

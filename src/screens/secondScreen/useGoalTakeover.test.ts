@@ -29,3 +29,11 @@ test('a goal that is ruled out ends its takeover', () => {
 
   expect(result.current).toBeUndefined();
 });
+
+test('catching up with a match that has finished does not take the screen over', () => {
+  const { result, rerender } = renderHook(useGoalTakeover, { initialProps: buildLiveMatch(0, 0) });
+
+  rerender(buildMatch({ status: 'finished', homeScore: 2 }));
+
+  expect(result.current).toBeUndefined();
+});
