@@ -2,6 +2,8 @@ import type { Match } from '@/api/generated';
 import type { MatchData } from '@/api/matchData';
 import { i18n } from '@/i18n';
 import { formatMinuteLabel, isPenalty, type Goal } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
+import { findPlayer } from '@/utils/players';
 
 import type { MatchAlert } from './notifier';
 
@@ -42,7 +44,7 @@ function listScoreChanges(previous: Score, { match, analysis }: MatchData): Scor
 }
 
 function describeScorer(goal: Goal | undefined, { playersById }: MatchData): string | undefined {
-  const player = playersById.get(goal?.event.playerId ?? '')?.name;
+  const player = findPlayer(playersById, goal?.event.playerId)?.name;
   if (!goal || !player) return undefined;
   const kind = goal.event.isOwnGoal ? 'ownGoal' : isPenalty(goal.event) ? 'penalty' : 'scorer';
   return i18n.t(`following.goalAlert.${kind}`, { player, minute: formatMinuteLabel(goal.event) });
@@ -66,7 +68,7 @@ export function buildGoalAlerts(previous: Match, data: MatchData): MatchAlert[] 
       kind: 'goal',
       matchId,
       title: i18n.t('following.goalAlert.title', { team: (isHomeGoal ? homeTeam : awayTeam).name }),
-      body: [result, describeScorer(goal, data)].filter(Boolean).join(' · '),
+      body: joinDetails([result, describeScorer(goal, data)]),
     };
   });
 }

@@ -1,5 +1,6 @@
 import type { Match } from '@/api/generated';
 import { i18n } from '@/i18n';
+import { joinDetails } from '@/utils/joinDetails';
 
 import type { Notifier, ScheduledAlert } from './notifier';
 
@@ -21,7 +22,7 @@ function buildKickoffAlert(match: Match, delaySeconds: number): ScheduledAlert {
     kind: 'kickoff',
     matchId: match.id,
     title: i18n.t('following.kickoffAlert', { fixture }),
-    body: [match.competition.name, match.venue].filter(Boolean).join(' · '),
+    body: joinDetails([match.competition.name, match.venue]),
     deliverAt: Date.parse(match.kickoffUtc) + delaySeconds * 1000,
   };
 }

@@ -5,7 +5,7 @@ import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { formatMinuteLabel, isPenalty, type AnalyzedEvent } from '@/stats';
-import { getSurname } from '@/utils/names';
+import { findShortName } from '@/utils/players';
 
 import { Icon, Text } from '../ui';
 
@@ -21,17 +21,14 @@ export function listScorers(
   teamId: string,
 ): { key: string; name: string; minutes: string }[] {
   const events = data.analysis.goals.filter((goal) => goal.teamId === teamId).map((goal) => goal.event);
-  return [...new Set(events.map((event) => event.playerId))].map((playerId) => {
-    const player = data.playersById.get(playerId ?? '');
-    return {
-      key: String(playerId),
-      name: player ? getSurname(player.name) : i18n.t('hub.scorers.unknown'),
-      minutes: events
-        .filter((event) => event.playerId === playerId)
-        .map(formatGoal)
-        .join(', '),
-    };
-  });
+  return [...new Set(events.map((event) => event.playerId))].map((playerId) => ({
+    key: String(playerId),
+    name: findShortName(data.playersById, playerId) ?? i18n.t('hub.scorers.unknown'),
+    minutes: events
+      .filter((event) => event.playerId === playerId)
+      .map(formatGoal)
+      .join(', '),
+  }));
 }
 
 /** Each team's scorers, a line per player, on either side of a ball. */

@@ -19,12 +19,10 @@ import {
   type EventFilter,
   type ZoneFilter,
 } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
+import { getPlayerName } from '@/utils/players';
 
 import { listLegendItems } from './legendItems';
-
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** A pass within 45° of the direction of attack is forward, and within 45° of its opposite is backward. */
 function getPassDirection(event: AnalyzedEvent): 'forward' | 'sideways' | 'backward' | 'unknown' {
@@ -77,10 +75,6 @@ export function describeLocation(event: AnalyzedEvent): string {
 
 export function formatExpectedGoals(expectedGoals: number): string {
   return i18n.t('pitch.expectedGoals', { value: expectedGoals.toFixed(2) });
-}
-
-export function getPlayerName(player: Player | undefined): string {
-  return player?.name ?? i18n.t('pitch.unknownPlayer');
 }
 
 /** Returns the two lines of a callout: "L. Modrić · 69'" and "Forward pass · Completed · 23 m". */

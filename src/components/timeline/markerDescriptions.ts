@@ -2,12 +2,12 @@ import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { formatMinuteLabel, type Goal } from '@/stats';
 import { getTeam } from '@/utils/getTeam';
+import { findPlayer, getPlayerName } from '@/utils/players';
 
-import { getPlayerName } from '../pitch';
 import type { Marker } from './markers';
 
 export function findPlayerName({ playersById }: MatchData, playerId: string | null): string {
-  return getPlayerName(playersById.get(playerId ?? ''));
+  return getPlayerName(findPlayer(playersById, playerId));
 }
 
 /** Gives the state of the match after `goal`: "France lead 4–1" or "Level at 1–1". */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MinutePill } from '@/components/match/MinutePill';
 import { TeamBadge } from '@/components/match/TeamBadge';
-import { describeBuildUp, findPlayer, getPlayerName } from '@/components/pitch';
+import { describeBuildUp } from '@/components/pitch';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Card, Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
@@ -12,6 +12,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { formatMinuteLabel, getBuildUp, type Goal } from '@/stats';
 import { getTeam } from '@/utils/getTeam';
+import { findPlayer, getPlayerName } from '@/utils/players';
 
 import { BuildUpPlayer } from './BuildUpPlayer';
 import { ShotAlone } from './ShotAlone';

@@ -10,6 +10,7 @@ import { fixedColours, pitchColours, radii, spacing } from '@/config/theme';
 import { getPeriod } from '@/context/period';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { selectEvents, type AnalyzedEvent, type MinuteRange } from '@/stats';
+import { findPlayer } from '@/utils/players';
 
 import { Callout } from './Callout';
 import { Drawing } from './Drawing';
@@ -74,7 +75,7 @@ export function Board({ projection, selectedEventId, onSelectEvent, ...source }:
           <Callout
             key={selectedEventId}
             mark={selectedMark}
-            player={data.playersById.get(selectedMark.event.playerId ?? '')}
+            player={findPlayer(data.playersById, selectedMark.event.playerId)}
             projection={projection}
           />
         )}

@@ -7,7 +7,6 @@ import {
   describeCount,
   describeHeadline,
   getChalkboardView,
-  joinDetails,
   Legend,
   PITCH_LENGTH_METRES,
   PitchFrame,
@@ -18,6 +17,7 @@ import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { usePeriod } from '@/hooks/usePeriod';
 import { RANGE_PRESETS, selectEvents, type EventFilter } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { Board } from './Board';
 import { PeriodEvents } from './PeriodEvents';

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Card, Divider } from '@/components/ui';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { selectEvents, type AnalyzedEvent, type MinuteRange } from '@/stats';
+import { findPlayer } from '@/utils/players';
 
 import { EventRow } from './EventRow';
 import { NoEvents } from './NoEvents';
@@ -65,7 +66,7 @@ const RangeEventList = memo(function RangeEventList({
           renderItem={({ item: event }) => (
             <EventRow
               event={event}
-              player={data.playersById.get(event.playerId ?? '')}
+              player={findPlayer(data.playersById, event.playerId)}
               isPlayerNamed={!filter.playerId}
               isSelected={event.id === selectedEventId}
               onSelectEvent={handleRowSelect}

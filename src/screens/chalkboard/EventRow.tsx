@@ -11,14 +11,14 @@ import {
   describeLocation,
   describeOutcome,
   describeTechnique,
-  getPlayerName,
-  joinDetails,
   MarkGlyph,
 } from '@/components/pitch';
 import { Figure, Icon, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { formatMinuteLabel, getOutcome, isShot, type AnalyzedEvent } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
+import { getPlayerName } from '@/utils/players';
 
 function describeRow(
   event: AnalyzedEvent,

@@ -10,6 +10,7 @@ import { createStyles } from '@/context/ThemeContext';
 import { useAccess } from '@/hooks/useAccess';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { abbreviateName } from '@/utils/names';
+import { findPlayer } from '@/utils/players';
 
 import { selectSubject } from './filters';
 import { PlayerSheet } from './PlayerSheet';
@@ -22,7 +23,7 @@ export function SubjectPicker({ data, filter, onFilterChange }: FilterProps): Re
   const { isUnlocked, requireAccess } = useAccess('chalkboards');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { getByTeamId } = useMatchColours(data.match);
-  const player = filter.playerId ? data.playersById.get(filter.playerId) : undefined;
+  const player = findPlayer(data.playersById, filter.playerId);
   const name = player?.name ?? t('chalkboard.wholeTeam');
   const segments = [data.match.homeTeam, data.match.awayTeam].map((team) => ({
     value: team.id,

@@ -1,7 +1,7 @@
 import type { EventFilter } from '@/stats';
 import { buildMatch, buildPlayer } from '@/testing/builders';
 
-import { resolveFilter, selectSubject, toggleCategory, toggleCell } from './filters';
+import { listConditions, resolveFilter, selectSubject, toggleCategory, toggleCell } from './filters';
 
 const data = { match: buildMatch(), playersById: new Map([['home-9', buildPlayer()]]) };
 const PAIR_FILTER: EventFilter = { teamId: 'home', categories: ['passes'], passPair: ['home-9', 'home-8'] };
@@ -60,4 +60,13 @@ describe('toggleCell', () => {
   it('removes the zone with its last cell', () => {
     expect(toggleCell({ kind: 'cells', cells: [3] }, 3)).toBeUndefined();
   });
+});
+
+test('a pass pair tells apart two players with one surname', () => {
+  const playersById = new Map([
+    ...data.playersById,
+    ['home-8', buildPlayer({ id: 'home-8', name: 'B. Striker' })],
+  ]);
+
+  expect(listConditions(PAIR_FILTER, playersById)[0]?.label).toBe('A. Striker and B. Striker');
 });

@@ -1,8 +1,8 @@
-import { describeZone, getPlayerName } from '@/components/pitch';
+import { describeZone } from '@/components/pitch';
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { EVENT_CATEGORIES, type EventCategory, type EventFilter, type ZoneArea } from '@/stats';
-import { getSurname } from '@/utils/names';
+import { findShortName, getPlayerName } from '@/utils/players';
 
 export const FREE_CATEGORY: EventCategory = 'shots';
 
@@ -59,7 +59,9 @@ export function listConditions(filter: EventFilter, playersById: MatchData['play
   const { passPair, outcome, zone } = filter;
   const conditions: Condition[] = [];
   if (passPair) {
-    const [first, second] = passPair.map((playerId) => getSurname(getPlayerName(playersById.get(playerId))));
+    const [first, second] = passPair.map(
+      (playerId) => findShortName(playersById, playerId) ?? i18n.t('pitch.unknownPlayer'),
+    );
     conditions.push({ key: 'passPair', label: i18n.t('chalkboard.passPair', { first, second }) });
   }
   if (outcome) conditions.push({ key: 'outcome', label: i18n.t(`pitch.filter.${outcome}`) });

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeCount, joinDetails } from '@/components/pitch';
+import { describeCount } from '@/components/pitch';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { selectEvents, type EventCategory, type MinuteRange } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
 import { abbreviateName } from '@/utils/names';
 
 import { SubjectBoard } from './SubjectBoard';

@@ -1,7 +1,7 @@
 import type { Player, Team } from '@/api/generated';
-import { getPlayerName } from '@/components/pitch';
 import type { MatchData } from '@/hooks/useMatch';
 import { aggregateRange, FULL_MATCH_RANGE, rankPlayers, type EventCategory, type EventFilter } from '@/stats';
+import { findPlayer, getPlayerName } from '@/utils/players';
 
 import type { Comparison, ComparisonKind, Side } from './comparison';
 
@@ -19,7 +19,7 @@ export interface Subject {
 export function resolveSubject(data: MatchData, kind: ComparisonKind, subjectId: string): Subject {
   const { homeTeam, awayTeam } = data.match;
   const playerId = kind === 'player' ? subjectId : undefined;
-  const player = playerId === undefined ? undefined : data.playersById.get(playerId);
+  const player = findPlayer(data.playersById, playerId);
   const isAway = (player?.teamId ?? subjectId) === awayTeam.id;
   const [team, opponent] = isAway ? [awayTeam, homeTeam] : [homeTeam, awayTeam];
   const name = kind === 'player' ? getPlayerName(player) : team.shortName;

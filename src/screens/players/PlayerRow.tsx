@@ -5,12 +5,12 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Player } from '@/api/generated';
 import { describeHighlights } from '@/components/match/describeHighlights';
 import { PlayerDisc } from '@/components/match/PlayerDisc';
-import { joinDetails } from '@/components/pitch';
 import { Figure, Icon, Text, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import type { Figures, LineupEntry } from '@/stats';
 import { formatInfluence } from '@/utils/formatInfluence';
+import { joinDetails } from '@/utils/joinDetails';
 import type { TeamColours } from '@/utils/teamColours';
 
 import { describeIncidents, Incidents } from './Incidents';

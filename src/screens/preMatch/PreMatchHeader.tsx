@@ -10,6 +10,7 @@ import { spacing } from '@/config/theme';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { useNow } from '@/hooks/useNow';
 import { formatRelativeDay, formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { formatCountdown } from './countdown';
 
@@ -31,7 +32,7 @@ export function PreMatchHeader({ match }: { match: Match }): ReactElement {
       <View style={styles.venue}>
         <Icon name={match.venue ? 'location-outline' : 'time-outline'} size={15} tone="tintedText" />
         <Text variant="caption" tone="tintedText" numberOfLines={2} style={styles.venueText}>
-          {[match.venue, formatCountdown(match.kickoffUtc, now)].filter(Boolean).join(' · ')}
+          {joinDetails([match.venue, formatCountdown(match.kickoffUtc, now)])}
         </Text>
       </View>
     </View>

@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { TeamBadge } from '@/components/match/TeamBadge';
-import { getPlayerName, joinDetails } from '@/components/pitch';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { formatMinuteLabel } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatMatchTitle } from '@/utils/matchStatus';
+import { findPlayer, getPlayerName } from '@/utils/players';
 import { getBackdropColour } from '@/utils/teamColours';
 
 import { useLayout } from './layout';
@@ -28,7 +29,7 @@ export function GoalTakeover({ data, teamId }: { data: MatchData; teamId: string
   const goal = analysis.goals.filter((candidate) => candidate.teamId === teamId)[
     (isHome ? match.homeScore : match.awayScore) - 1
   ];
-  const scorer = goal && playersById.get(goal.event.playerId ?? '');
+  const scorer = goal && findPlayer(playersById, goal.event.playerId);
   useAnnouncement(joinDetails([t('secondScreen.goal'), formatMatchTitle(match)]));
   return (
     <Animated.View role="alert" entering={FadeIn} style={StyleSheet.absoluteFill}>

@@ -5,6 +5,7 @@ import { Circle } from 'react-native-svg';
 import { pitchColours } from '@/config/theme';
 import type { MatchColours } from '@/hooks/useMatchColours';
 import type { BuildUp } from '@/stats';
+import { findPlayer, type PlayersById } from '@/utils/players';
 
 import { Pitch } from '../Pitch';
 import type { PitchProjection } from '../projection';
@@ -12,13 +13,7 @@ import { layOutStepLabels } from './labels';
 import { layOutBuildUp } from './layout';
 import { StepLines } from './StepLines';
 import { StepMarker } from './StepMarker';
-import {
-  describeBuildUpStep,
-  findPlayer,
-  getActiveStepIndex,
-  listBuildUpSteps,
-  type PlayersById,
-} from './steps';
+import { describeBuildUpStep, getActiveStepIndex, listBuildUpSteps } from './steps';
 
 const UPCOMING_OPACITY = 0.3;
 

@@ -1,9 +1,10 @@
+import { findShortName, type PlayersById } from '@/utils/players';
+
 import { getDistance, moveToward } from '../paths';
 import { estimateLabelWidth, LABEL_HEIGHT } from '../PitchLabel';
 import type { PitchProjection, Rectangle } from '../projection';
 import { getOverlapArea, getSquareAround } from '../rectangles';
 import type { BuildUpLayout, Segment, StepDisc } from './layout';
-import { findShortName, type PlayersById } from './steps';
 
 export const BADGE_WIDTH = 15;
 export const BADGE_GAP = 4;

@@ -1,11 +1,9 @@
-import type { Player } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { getGoalDistanceMetres, isShot, type AnalyzedEvent, type BuildUp } from '@/stats';
-import { getShortName } from '@/utils/names';
+import { joinDetails } from '@/utils/joinDetails';
+import { findShortName, type PlayersById } from '@/utils/players';
 
-import { formatExpectedGoals, joinDetails } from '../descriptions';
-
-export type PlayersById = ReadonlyMap<string, Player>;
+import { formatExpectedGoals } from '../descriptions';
 
 /** One step for each event of the chain, and one for the goal. */
 export function listBuildUpSteps({ events, shot }: BuildUp): AnalyzedEvent[] {
@@ -15,15 +13,6 @@ export function listBuildUpSteps({ events, shot }: BuildUp): AnalyzedEvent[] {
 /** Returns the index of the step that is playing, or that has just ended, after `playedSteps` steps. */
 export function getActiveStepIndex(playedSteps: number): number {
   return Math.max(Math.ceil(playedSteps) - 1, 0);
-}
-
-export function findPlayer(playersById: PlayersById, playerId: string | null): Player | undefined {
-  return playerId === null ? undefined : playersById.get(playerId);
-}
-
-export function findShortName(playersById: PlayersById, playerId: string | null): string | null {
-  const player = findPlayer(playersById, playerId);
-  return player ? getShortName(player, playersById.values()) : null;
 }
 
 function describePass(

@@ -10,6 +10,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import type { AnalyzedEvent } from '@/stats';
+import { findPlayer } from '@/utils/players';
 
 import type { SelectionProps } from '../types';
 
@@ -20,7 +21,7 @@ interface EventStepperProps extends SelectionProps {
 
 function EventSummary({ data, event }: { data: MatchData; event: AnalyzedEvent }): ReactElement {
   const colours = useMatchColours(data.match).getByTeamId(event.teamId);
-  const player = data.playersById.get(event.playerId ?? '');
+  const player = findPlayer(data.playersById, event.playerId);
   const { title, detail } = describeEvent(event, player);
   useAnnouncement(`${title}, ${detail}`);
   return (

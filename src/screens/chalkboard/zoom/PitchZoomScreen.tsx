@@ -2,14 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AttackLabel,
-  describeCount,
-  getChalkboardView,
-  joinDetails,
-  Legend,
-  summarizeEvents,
-} from '@/components/pitch';
+import { AttackLabel, describeCount, getChalkboardView, Legend, summarizeEvents } from '@/components/pitch';
 import { ShareButton } from '@/components/share/ShareButton';
 import { QueryState, Screen, ScreenFooter, ScreenHeader, Skeleton, SkeletonBlock } from '@/components/ui';
 import { pitchColours } from '@/config/theme';
@@ -18,6 +11,7 @@ import { useMatch, type MatchData } from '@/hooks/useMatch';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/types';
 import { selectEvents } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { getSubjectName, listConditions } from '../filters';
 import { useResolvedFilter } from '../useResolvedFilter';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/components/pitch';
 import { Card, CardSegment, ListRow, OptionRow, SectionHeading } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { useMatchColours } from '@/hooks/useMatchColours';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatMatchTitle } from '@/utils/matchStatus';
 
 import type { Side } from '../comparison';

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails } from '@/components/pitch';
 import { Card, Figure, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { pitchColours, radii, spacing } from '@/config/theme';
 import { useAccess } from '@/hooks/useAccess';
@@ -17,6 +16,7 @@ import {
   type MinuteRange,
 } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatMatchTitle } from '@/utils/matchStatus';
 
 import { describeCategories } from '../CategoryPicker';

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Player } from '@/api/generated';
 import { PlayerDisc } from '@/components/match/PlayerDisc';
-import { getPlayerName } from '@/components/pitch';
 import { findPlayerName } from '@/components/timeline/markerDescriptions';
 import type { Marker } from '@/components/timeline/markers';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -12,6 +11,7 @@ import { spacing, type Colours } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { getTeam } from '@/utils/getTeam';
+import { findPlayer, getPlayerName } from '@/utils/players';
 import type { TeamColours } from '@/utils/teamColours';
 
 interface MarkerPlayersProps {
@@ -27,11 +27,11 @@ export function MarkerPlayers({ data, marker, onOpenPlayer }: MarkerPlayersProps
   const { match, playersById } = data;
   const { event, kind, goal } = marker;
   const colours = useMatchColours(match).getByTeamId(event.teamId);
-  const player = playersById.get(event.playerId ?? '');
+  const player = findPlayer(playersById, event.playerId);
 
   if (kind === 'substitution') {
     const rowProps = { colours, onPress: onOpenPlayer };
-    const enteringPlayer = playersById.get(event.relatedPlayerId ?? '');
+    const enteringPlayer = findPlayer(playersById, event.relatedPlayerId);
     return (
       <>
         <PlayerRow

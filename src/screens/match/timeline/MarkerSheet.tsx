@@ -16,6 +16,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import type { HubTabProps } from '@/navigation/types';
 import { formatMinuteLabel, isOnBall } from '@/stats';
+import { findPlayer } from '@/utils/players';
 
 import { MarkerPlayers } from './MarkerPlayers';
 import { ShotDetail } from './ShotDetail';
@@ -38,7 +39,7 @@ export function MarkerSheet({ data, markers, marker, onSelect }: MarkerSheetProp
   const hasFullCoverage = match.competition.coverageLevel === 'full';
   const penaltyOutcome = kind === 'missedPenalty' ? describeOutcome(event) : null;
   const detail = goal ? describeScore(data, goal) : penaltyOutcome;
-  const player = data.playersById.get(event.playerId ?? '');
+  const player = findPlayer(data.playersById, event.playerId);
 
   // A sheet opened on a shot tick steps through the shots too; any other steps through key events only.
   const [hasShotSteps] = useState(!isKeyMarker(marker));

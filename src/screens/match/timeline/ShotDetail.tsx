@@ -20,6 +20,7 @@ import { createStyles } from '@/context/ThemeContext';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { getBuildUp, getGoalDistanceMetres, type AnalyzedEvent } from '@/stats';
+import { findPlayer } from '@/utils/players';
 
 import { describeShotSource } from './markerLines';
 
@@ -69,7 +70,7 @@ export function ShotDetail({
                   ]}
                 >
                   <PlayerDisc
-                    shirtNumber={data.playersById.get(assist.playerId ?? '')?.shirtNumber}
+                    shirtNumber={findPlayer(data.playersById, assist.playerId)?.shirtNumber}
                     colours={colours}
                     size={ASSIST_DISC_SIZE}
                   />

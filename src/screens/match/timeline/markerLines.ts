@@ -3,7 +3,7 @@ import type { Marker } from '@/components/timeline/markers';
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { isPenalty, type AnalyzedEvent, type Goal } from '@/stats';
-import { getSurname } from '@/utils/names';
+import { findShortName } from '@/utils/players';
 
 /** Names how a shot came about: "Open play", "Header", "Penalty". */
 export function describeShotSource(shot: AnalyzedEvent): string {
@@ -15,10 +15,8 @@ export function describeShotSource(shot: AnalyzedEvent): string {
 
 function describeGoal(data: MatchData, { event, assist }: Goal): string {
   if (event.isOwnGoal) return i18n.t('timeline.kind.ownGoal');
-  const player = data.playersById.get(assist?.playerId ?? '');
-  return player
-    ? i18n.t('timeline.marker.assist', { player: getSurname(player.name) })
-    : describeShotSource(event);
+  const player = findShortName(data.playersById, assist?.playerId);
+  return player ? i18n.t('timeline.marker.assist', { player }) : describeShotSource(event);
 }
 
 /** Returns the two lines of a row in the event list. */

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerDisc } from '@/components/match/PlayerDisc';
-import { joinDetails } from '@/components/pitch';
 import { Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { LineupEntry } from '@/stats';
 import { formatInfluence } from '@/utils/formatInfluence';
+import { joinDetails } from '@/utils/joinDetails';
 import type { TeamColours } from '@/utils/teamColours';
 
 import { describeIncidents, Incidents } from '../Incidents';

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Match } from '@/api/generated';
 import { PlayerDisc } from '@/components/match/PlayerDisc';
 import { TeamBackdrop } from '@/components/match/TeamBackdrop';
-import { joinDetails } from '@/components/pitch';
 import { Card, Divider, Icon } from '@/components/ui';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { getInfluenceBreakdown, type RankedPlayer } from '@/stats';
 import { formatInfluence } from '@/utils/formatInfluence';
+import { joinDetails } from '@/utils/joinDetails';
 import { getSurname } from '@/utils/names';
 
 import { useLayout } from '../layout';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerDisc } from '@/components/match/PlayerDisc';
 import { TeamBadge } from '@/components/match/TeamBadge';
-import { joinDetails } from '@/components/pitch';
 import { pitchColours } from '@/config/theme';
+import { joinDetails } from '@/utils/joinDetails';
 
 import type { CardHeading, Emblem } from '../scenes/types';
 import { CardText } from './CardText';

@@ -107,6 +107,18 @@ describe('a chalkboard', () => {
     const scene = build(chalkboard({ playerId: 'home-10' }), [buildEvent({ playerId: 'home-10' })]);
     expect(scene?.fileStem).toBe('chalkline-muller-passes');
   });
+
+  it('keeps a letter without a decomposition in its file name', () => {
+    const data = buildMatchData({ events: passes, players: [buildPlayer({ name: 'K. Sørensen' })] });
+    const scene = buildScene(chalkboard({ playerId: 'home-9' }), [data, data]);
+    expect(scene?.fileStem).toBe('chalkline-sorensen-passes');
+  });
+
+  it('names in full a player who shares a surname with a team-mate', () => {
+    const brothers = [buildPlayer(), buildPlayer({ id: 'home-10', name: 'B. Striker' })];
+    const data = buildMatchData({ events: passes, players: brothers });
+    expect(buildScene(chalkboard({ playerId: 'home-9' }), [data, data])?.text).toMatch(/^A\. Striker /);
+  });
 });
 
 it('splits the halves into two panels', () => {

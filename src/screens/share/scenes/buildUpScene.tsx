@@ -4,7 +4,6 @@ import {
   describeBuildUpStep,
   getActiveStepIndex,
   getBuildUpView,
-  joinDetails,
   listBuildUpSteps,
 } from '@/components/pitch';
 import { pitchColours } from '@/config/theme';
@@ -19,6 +18,7 @@ import {
   type AnalyzedEvent,
   type BuildUp,
 } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { buildFileStem, buildHeading } from './captions';
 import { getParticipant } from './participant';
@@ -92,9 +92,7 @@ export function buildBuildUpScene({ goalEventId }: ShareSubjectOf<'buildUp'>, da
 
   const { event, homeScore, awayScore } = goal;
   const creditedTeam = getParticipant(data, goal.teamId);
-  const participant = event.isOwnGoal
-    ? creditedTeam
-    : getParticipant(data, goal.teamId, event.playerId ?? undefined);
+  const participant = event.isOwnGoal ? creditedTeam : getParticipant(data, goal.teamId, event.playerId);
   const minute = formatMinuteLabel(event);
   const finish = describeBuildUpStep(buildUp.shot, playersById);
   const score = `${homeScore}–${awayScore}`;

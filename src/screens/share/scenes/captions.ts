@@ -1,8 +1,9 @@
-import { joinDetails } from '@/components/pitch';
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { findRangePreset, formatMatchClock, type MinuteRange } from '@/stats';
+import { foldText } from '@/utils/foldText';
 import { formatRange } from '@/utils/formatRange';
+import { joinDetails } from '@/utils/joinDetails';
 
 import type { Participant } from './participant';
 import type { CardHeading } from './types';
@@ -61,9 +62,6 @@ export function buildSentence(clause: string, conditions: string[]): string {
 
 /** Joins `words` into a name that every file system and receiving app accepts. */
 export function buildFileStem(...words: string[]): string {
-  const letters = ['chalkline', ...words]
-    .join(' ')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-  return (letters.toLowerCase().match(/[a-z0-9]+/g) ?? []).slice(0, MAX_FILE_NAME_WORD_COUNT).join('-');
+  const letters = foldText(['chalkline', ...words].join(' '));
+  return (letters.match(/[a-z0-9]+/g) ?? []).slice(0, MAX_FILE_NAME_WORD_COUNT).join('-');
 }

@@ -1,9 +1,10 @@
-import { describeConditions, joinDetails } from '@/components/pitch';
+import { describeConditions } from '@/components/pitch';
 import { darkTheme } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import type { ShareSubjectOf } from '@/navigation/shareSubject';
 import { RANGE_PRESETS, type EventFilter } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
 import { getOpponentColours } from '@/utils/teamColours';
 
 import {

@@ -1,7 +1,8 @@
-import { EventMarks, getChalkboardView, joinDetails, Pitch, ZoneHighlight } from '@/components/pitch';
+import { EventMarks, getChalkboardView, Pitch, ZoneHighlight } from '@/components/pitch';
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { selectEvents, type AnalyzedEvent, type EventFilter, type MinuteRange } from '@/stats';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { Ripples, RIPPLE_DURATION } from '../card/Ripples';
 import { listEventFigures } from './eventFigures';
@@ -19,7 +20,7 @@ export interface EventPanel extends Panel {
 }
 
 function describeGoal(data: MatchData, { teamId, playerId }: AnalyzedEvent): string {
-  return i18n.t('share.goalCaption', { name: getParticipant(data, teamId, playerId ?? undefined).shortName });
+  return i18n.t('share.goalCaption', { name: getParticipant(data, teamId, playerId).shortName });
 }
 
 /** A chalkboard whose events appear in match order. */

@@ -1,7 +1,7 @@
 import type { Team } from '@/api/generated';
 import { darkTheme } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
-import { getSurname } from '@/utils/names';
+import { findPlayer, findShortName } from '@/utils/players';
 import { getOpponentColours } from '@/utils/teamColours';
 
 import type { Emblem } from './types';
@@ -17,19 +17,19 @@ export interface Participant extends Emblem {
 export function getParticipant(
   { match, playersById }: MatchData,
   teamId: string,
-  playerId?: string,
+  playerId?: string | null,
 ): Participant {
   const { homeTeam, awayTeam } = match;
   const [homeColours, awayColours] = getOpponentColours(homeTeam.colourHex, awayTeam.colourHex, darkTheme);
   const isHome = teamId === homeTeam.id;
   const team = isHome ? homeTeam : awayTeam;
-  const player = playerId === undefined ? undefined : playersById.get(playerId);
+  const player = findPlayer(playersById, playerId);
   return {
     team,
     player,
     colours: isHome ? homeColours : awayColours,
     name: player?.name ?? team.shortName,
-    shortName: player ? getSurname(player.name) : team.shortName,
+    shortName: findShortName(playersById, playerId) ?? team.shortName,
     opponent: isHome ? awayTeam : homeTeam,
   };
 }

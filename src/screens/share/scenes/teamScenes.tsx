@@ -1,3 +1,4 @@
+import type { Player } from '@/api/generated';
 import { InfluenceBoard, PassNetworkBoard } from '@/components/pitch';
 import { pitchColours } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
@@ -12,7 +13,7 @@ import {
   type PassCombination,
 } from '@/stats';
 import { formatInfluence } from '@/utils/formatInfluence';
-import { getSurname } from '@/utils/names';
+import { getShortName } from '@/utils/names';
 
 import { buildFileStem, buildHeading, buildSentence, describePeriod } from './captions';
 import { joinPhrases } from './eventText';
@@ -49,7 +50,7 @@ export function buildInfluenceScene(
         clock: playback.getClock(progress),
         figures: leaders.map(({ player }, index) => ({
           value: formatInfluence(getPlayerFigures(aggregate, player.id).influenceScore),
-          label: getSurname(player.name),
+          label: getShortName(player, teamPlayers),
           colour: getLeaderColour(index),
         })),
         renderBoard: (projection) => (
@@ -69,7 +70,7 @@ export function buildInfluenceScene(
   const clause = i18n.t('share.text.influence', {
     team: participant.shortName,
     opponent: participant.opponent.shortName,
-    leaders: joinPhrases(leaders.map(({ player }) => getSurname(player.name))),
+    leaders: joinPhrases(leaders.map(({ player }) => getShortName(player, teamPlayers))),
   });
   return {
     heading: buildHeading(data, participant, topic, conditions),
@@ -79,8 +80,11 @@ export function buildInfluenceScene(
   };
 }
 
-function getPairNames({ players: [first, second] }: PassCombination): { first: string; second: string } {
-  return { first: getSurname(first.name), second: getSurname(second.name) };
+function getPairNames(
+  { players: [first, second] }: PassCombination,
+  players: Player[],
+): { first: string; second: string } {
+  return { first: getShortName(first, players), second: getShortName(second, players) };
 }
 
 function countPairPasses(combinations: readonly PassCombination[], pair: PassCombination): number {
@@ -114,7 +118,7 @@ export function buildPassNetworkScene(
         clock: playback.getClock(progress),
         figures: finalCombinations.slice(0, LEADER_COUNT).map((pair, index) => ({
           value: String(countPairPasses(combinations, pair)),
-          label: i18n.t('share.figures.pair', getPairNames(pair)),
+          label: i18n.t('share.figures.pair', getPairNames(pair, data.players)),
           colour: getLeaderColour(index),
         })),
         renderBoard: (projection) => (
@@ -131,7 +135,7 @@ export function buildPassNetworkScene(
   const topic = i18n.t('share.topics.passNetwork');
   const conditions = describePeriod(data, range);
   const clause = i18n.t('share.text.passNetwork', {
-    ...getPairNames(topPair),
+    ...getPairNames(topPair, data.players),
     count: topPair.passCount,
     team: participant.shortName,
     opponent: participant.opponent.shortName,
