@@ -5,8 +5,8 @@ import { expect, scene } from '../support/scene';
 
 scene.use({ storeAccount: FULL_ACCESS });
 
-async function openCompare(page: Page, kind: 'Teams' | 'Players') {
-  await page.goto('/matches/showcase/compare');
+async function openCompare(page: Page, kind: 'Teams' | 'Players', matchId = 'showcase') {
+  await page.goto(`/matches/${matchId}/compare`);
   await page.getByRole('radio', { name: kind }).click();
 }
 
@@ -19,6 +19,24 @@ async function saveAs(page: Page, name: string) {
 scene('teams', ({ page }) => openCompare(page, 'Teams'));
 
 scene('players', ({ page }) => openCompare(page, 'Players'));
+
+scene('teams of one colour', ({ page }) => openCompare(page, 'Teams', 'same-colour'));
+
+scene('players with long names', ({ page }) => openCompare(page, 'Players', 'long-names'));
+
+scene('basic coverage', async ({ page }) => {
+  await page.goto('/matches/basic/compare');
+  await expect(page.getByRole('tab', { name: 'Compare' })).toBeVisible();
+});
+
+scene.describe(() => {
+  scene.use({ storeAccount: {} });
+
+  scene('locked', async ({ page }) => {
+    await page.goto('/matches/showcase/compare');
+    await expect(page.getByRole('button', { name: /Unlock/ })).toBeVisible();
+  });
+});
 
 scene('picker', async ({ page }) => {
   await openCompare(page, 'Players');

@@ -1,3 +1,4 @@
+import { VIEWPORTS } from '../support/config';
 import { FULL_ACCESS, NETWORK_ERROR } from '../support/fixtures';
 import { expect, scene } from '../support/scene';
 
@@ -17,6 +18,24 @@ for (const panel of ['Timeline', 'Shots', 'Possession', 'Top player']) {
     await page.getByRole('button', { name: 'Play', exact: true }).click();
   });
 }
+
+for (const panel of ['Score', 'Timeline', 'Shots', 'Possession', 'Top player']) {
+  scene(`${panel.toLowerCase()} rotated`, async ({ page }) => {
+    const { width, height } = page.viewportSize() ?? VIEWPORTS.phone;
+    await page.setViewportSize({ width: height, height: width });
+    await page.goto('/matches/showcase/second-screen');
+    await page.getByRole('tab', { name: panel }).click();
+  });
+}
+
+scene.describe(() => {
+  scene.use({ storeAccount: {} });
+
+  scene('locked', async ({ page }) => {
+    await page.goto('/matches/showcase/second-screen');
+    await expect(page.getByRole('button', { name: /Unlock/ }).last()).toBeVisible();
+  });
+});
 
 scene('goal', async ({ page, feed }) => {
   const match = await feed.createMatch({ status: 'live' });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccess, type PaidFeature } from '@/hooks/useAccess';
 
 import { EmptyState } from '../ui';
+import { LockedBoard } from './LockedBoard';
 
 /** Shows `children` to subscribers, and a lock that opens Subscribe to everyone else. */
 export function AccessGate({
@@ -18,7 +19,7 @@ export function AccessGate({
   if (isUnlocked) return <>{children}</>;
   return (
     <EmptyState
-      icon="lock-closed-outline"
+      icon={<LockedBoard />}
       title={t(`subscribe.locked.${feature}.title`)}
       help={t(`subscribe.locked.${feature}.help`)}
       action={{ label: t('subscribe.unlock'), onPress: () => requireAccess() }}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccess, type PaidFeature } from '@/hooks/useAccess';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { Button, Icon, Text } from '../ui';
 import { AccentCard } from './AccentCard';
@@ -11,10 +12,11 @@ import { AccentCard } from './AccentCard';
 export function UnlockCard({ feature }: { feature: PaidFeature }): ReactElement | null {
   const { t } = useTranslation();
   const { isUnlocked, requireAccess } = useAccess(feature);
+  const isNarrow = useIsNarrow();
   if (isUnlocked) return null;
   return (
     <AccentCard>
-      <Icon name="lock-closed" tone="primary" />
+      {!isNarrow && <Icon name="lock-closed" tone="primary" />}
       <View style={styles.labels}>
         <Text variant="captionStrong">{t(`subscribe.locked.${feature}.title`)}</Text>
         <Text variant="small" tone="tintedText">

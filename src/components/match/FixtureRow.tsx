@@ -7,6 +7,7 @@ import type { Match, Team } from '@/api/generated';
 import { spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useIsFollowed } from '@/hooks/useFollowing';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { useMatchStatus } from '@/hooks/useMatchStatus';
 import { formatTime } from '@/utils/dates';
@@ -24,6 +25,8 @@ export const FixtureRow = memo(function FixtureRow({ match }: { match: Match }):
   const colours = useMatchColours(match);
   const status = useMatchStatus(match);
   const isFollowed = useIsFollowed(match.id);
+  const isNarrow = useIsNarrow();
+  const badgeSize = isNarrow ? 21 : 25;
   const isPostponed = match.status === 'postponed';
   const losingSide = match.status === 'finished' ? getTrailingSide(match) : undefined;
   return (
@@ -37,8 +40,8 @@ export const FixtureRow = memo(function FixtureRow({ match }: { match: Match }):
     >
       {isInPlay(match) && <View style={[styles.liveEdge, status.kind === 'frozen' && styles.frozenEdge]} />}
       <TeamName team={match.homeTeam} align="right" isDimmed={isPostponed || losingSide === 'home'} />
-      <TeamBadge team={match.homeTeam} colours={colours.home} size={25} />
-      <View style={styles.centre}>
+      <TeamBadge team={match.homeTeam} colours={colours.home} size={badgeSize} />
+      <View style={[styles.centre, isNarrow && styles.narrowCentre]}>
         {hasStarted(match) ? (
           <Figure size={22} isBold numberOfLines={1}>
             {match.homeScore} – {match.awayScore}
@@ -58,7 +61,7 @@ export const FixtureRow = memo(function FixtureRow({ match }: { match: Match }):
           <MatchStatusLabel match={match} size={14} />
         )}
       </View>
-      <TeamBadge team={match.awayTeam} colours={colours.away} size={25} />
+      <TeamBadge team={match.awayTeam} colours={colours.away} size={badgeSize} />
       <TeamName team={match.awayTeam} align="left" isDimmed={isPostponed || losingSide === 'away'} />
     </Touchable>
   );
@@ -78,7 +81,7 @@ function TeamName({ team, align, isDimmed }: TeamNameProps): ReactElement {
       tone={isDimmed ? 'secondaryText' : 'text'}
       align={align}
       numberOfLines={team.shortName.includes(' ') ? 2 : 1}
-      style={styles.name}
+      style={[styles.name, align === 'right' ? styles.homeName : styles.awayName]}
     >
       {team.shortName}
     </Text>
@@ -93,8 +96,11 @@ const useStyles = createStyles(({ colours }) => ({
     paddingHorizontal: 2,
     paddingVertical: spacing.xs,
   },
-  name: { flex: 1, marginHorizontal: 7 },
+  name: { flex: 1 },
+  homeName: { marginLeft: spacing.xs, marginRight: 6 },
+  awayName: { marginLeft: 6, marginRight: spacing.xs },
   centre: { width: 76, alignItems: 'center' },
+  narrowCentre: { width: 'auto', minWidth: 60 },
   struck: { textDecorationLine: 'line-through' },
   liveEdge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colours.primary },
   frozenEdge: { backgroundColor: colours.secondaryText },

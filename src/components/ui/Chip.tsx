@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useIsWide } from '@/hooks/useIsWide';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -41,16 +42,17 @@ export function Chip({ label, onPress, isSelected = false, icon, role = 'radio' 
   );
 }
 
-/** A row of chips that scrolls sideways, through the screen gutter. */
+/** A row of chips that scrolls sideways, through the screen gutter unless another column lies beyond it. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const gutter = useIsWide() ? 0 : spacing.md;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      style={[styles.row, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.rowContent, { paddingHorizontal: gutter }]}
     >
       {children}
     </ScrollView>
@@ -69,6 +71,6 @@ const useStyles = createStyles(({ colours }) => ({
   },
   selected: { backgroundColor: colours.primary },
   // A touch area cannot extend past its scroll view, so the row is padded by the chips' hit slop.
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md, marginVertical: -CHIP_HIT_SLOP.top },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: CHIP_HIT_SLOP.top },
+  row: { flexGrow: 0, flexShrink: 0, marginVertical: -CHIP_HIT_SLOP.top },
+  rowContent: { gap: spacing.sm, paddingVertical: CHIP_HIT_SLOP.top },
 }));

@@ -8,7 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** An icon's name, or a drawing in its place. */
+  icon: IconName | ReactElement;
   title: string;
   help: string;
   action?: { label: string; onPress: () => void };
@@ -17,7 +18,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, help, action }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <Icon name={icon} size={48} tone="secondaryText" />
+      {typeof icon === 'string' ? <Icon name={icon} size={48} tone="secondaryText" /> : icon}
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>

@@ -63,13 +63,14 @@ export function BuildUpsTab({ route, navigation }: HubTabProps<'BuildUps'>): Rea
       </View>
     );
   };
-  const leftCount = isWide ? Math.ceil(goals.length / 2) : goals.length;
+  // Two columns take the goals in turn, so that they read in match order from the top.
+  const isInRightColumn = (index: number): boolean => isWide && index % 2 === 1;
   return (
     <ScreenScrollView ref={scrollViewRef}>
       <View ref={contentRef} collapsable={false}>
         <Columns
-          left={goals.slice(0, leftCount).map(renderCard)}
-          right={goals.slice(leftCount).map(renderCard)}
+          left={goals.filter((_goal, index) => !isInRightColumn(index)).map(renderCard)}
+          right={goals.filter((_goal, index) => isInRightColumn(index)).map(renderCard)}
         />
       </View>
     </ScreenScrollView>

@@ -14,6 +14,7 @@ import {
 } from '@/components/pitch';
 import { Card, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { MatchData } from '@/hooks/useMatch';
 import { usePeriod } from '@/hooks/usePeriod';
 import { RANGE_PRESETS, selectEvents, type EventFilter } from '@/stats';
@@ -46,6 +47,8 @@ function HalfCard({
   const { categories } = props.filter;
   const range = RANGE_PRESETS[half];
   const events = selectEvents(props.data.analysis, props.filter, range);
+  const isNarrow = useIsNarrow();
+  const details = [describeCount(events, categories), describeHeadline(events, categories)];
   return (
     <Card testID={`chalkboard-${half}`} style={styles.fill}>
       <View style={styles.halfHeading}>
@@ -55,8 +58,8 @@ function HalfCard({
           </Text>
           <AttackLabel view={view.view} />
         </View>
-        <Text variant="small" tone="secondaryText" numberOfLines={1}>
-          {joinDetails([describeCount(events, categories), describeHeadline(events, categories)])}
+        <Text variant="small" tone="secondaryText" numberOfLines={isNarrow ? 2 : 1}>
+          {isNarrow ? details.join('\n') : joinDetails(details)}
         </Text>
       </View>
       <PitchFrame {...view}>

@@ -16,6 +16,7 @@ import {
 import { Figure, Icon, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatMinuteLabel, getOutcome, isShot, type AnalyzedEvent } from '@/stats';
 import { joinDetails } from '@/utils/joinDetails';
 import { getPlayerName } from '@/utils/players';
@@ -53,15 +54,18 @@ function ShotResult({ shot }: { shot: AnalyzedEvent }): ReactElement {
 }
 
 function EventResult({ event }: { event: AnalyzedEvent }): ReactElement | null {
+  const isNarrow = useIsNarrow();
   const outcomeLabel = describeOutcome(event);
   if (outcomeLabel === null) return null;
   const isSuccess = event.outcome === 'success';
   const tone = isSuccess ? 'primary' : 'danger';
   return (
     <>
-      <Text variant="captionMedium" tone={tone}>
-        {outcomeLabel}
-      </Text>
+      {!isNarrow && (
+        <Text variant="captionMedium" tone={tone}>
+          {outcomeLabel}
+        </Text>
+      )}
       <Icon name={isSuccess ? 'checkmark-circle' : 'close-circle-outline'} size={17} tone={tone} />
     </>
   );

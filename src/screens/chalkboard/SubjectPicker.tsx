@@ -8,6 +8,7 @@ import { Icon, SegmentedControl, Text, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useAccess } from '@/hooks/useAccess';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { abbreviateName } from '@/utils/names';
 import { findPlayer } from '@/utils/players';
@@ -21,6 +22,7 @@ export function SubjectPicker({ data, filter, onFilterChange }: FilterProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const { isUnlocked, requireAccess } = useAccess('chalkboards');
+  const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { getByTeamId } = useMatchColours(data.match);
   const player = findPlayer(data.playersById, filter.playerId);
@@ -60,7 +62,7 @@ export function SubjectPicker({ data, filter, onFilterChange }: FilterProps): Re
         ) : (
           <Icon name="people" size={18} tone="secondaryText" />
         )}
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <Text variant={isNarrow ? 'captionStrong' : 'bodyStrong'} numberOfLines={1} style={styles.name}>
           {name}
         </Text>
         <Icon name={isUnlocked ? 'chevron-down' : 'lock-closed'} size={15} tone="secondaryText" />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Player } from '@/api/generated';
 import { describeHighlights } from '@/components/match/describeHighlights';
@@ -8,15 +8,13 @@ import { PlayerDisc } from '@/components/match/PlayerDisc';
 import { Figure, Icon, Text, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Figures, LineupEntry } from '@/stats';
 import { formatInfluence } from '@/utils/formatInfluence';
 import { joinDetails } from '@/utils/joinDetails';
 import type { TeamColours } from '@/utils/teamColours';
 
 import { describeIncidents, Incidents } from './Incidents';
-
-/** Below this window width at normal text size, the name needs the room of the bar. */
-const MIN_WIDTH_FOR_BAR = 360;
 
 interface PlayerRowProps {
   player: Player;
@@ -42,7 +40,7 @@ export function PlayerRow({
 }: PlayerRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { influenceScore } = figures;
   const highlights = describeHighlights(figures);
   const scoreText = figures.actionCount > 0 ? formatInfluence(influenceScore) : '–';
@@ -77,7 +75,7 @@ export function PlayerRow({
           {joinDetails([t(`players.positionShort.${player.position}`), ...highlights])}
         </Text>
       </View>
-      {ranking && topScore !== null && topScore > 0 && width / fontScale >= MIN_WIDTH_FOR_BAR && (
+      {ranking && topScore !== null && topScore > 0 && !isNarrow && (
         <View style={styles.track}>
           <View
             style={[

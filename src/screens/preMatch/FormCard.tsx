@@ -8,6 +8,7 @@ import { TeamBadge } from '@/components/match/TeamBadge';
 import { Card, CardHeading, Figure, Text, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import type { TeamColours } from '@/utils/teamColours';
 
@@ -45,16 +46,17 @@ function FormRow({
   results: FormResult[];
 }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View role="group" aria-label={t('preMatch.form.team', { team: team.shortName })} style={styles.row}>
-      <View style={styles.team}>
+      <View style={[styles.team, isNarrow && results.length > 0 && styles.ownLine]}>
         <TeamBadge team={team} colours={colours} size={23} />
         <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
           {team.shortName}
         </Text>
       </View>
       {results.map((result) => (
-        <ResultTile key={result.matchId} result={result} />
+        <ResultTile key={result.matchId} result={result} isNarrow={isNarrow} />
       ))}
       {results.length === 0 && (
         <Text variant="caption" tone="secondaryText" style={styles.noResults}>
@@ -65,7 +67,7 @@ function FormRow({
   );
 }
 
-function ResultTile({ result }: { result: FormResult }): ReactElement {
+function ResultTile({ result, isNarrow }: { result: FormResult; isNarrow: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const navigation = useNavigation();
@@ -76,14 +78,14 @@ function ResultTile({ result }: { result: FormResult }): ReactElement {
       label={t(`preMatch.form.${result.result}.label`, { score, opponent: result.opponent.shortName })}
       hitSlop={{ left: 3, right: 3 }}
       onPress={() => navigation.dispatch(StackActions.push('Match', { matchId: result.matchId }))}
-      style={styles.result}
+      style={[styles.result, isNarrow && styles.wideResult]}
     >
       <View style={[styles.tile, { backgroundColor: colours[background] }]}>
         <Text variant="captionStrong" tone={content} maxFontSizeMultiplier={1.3}>
           {t(`preMatch.form.${result.result}.letter`)}
         </Text>
       </View>
-      <Figure size={13} tone="secondaryText">
+      <Figure size={13} align="center" tone="secondaryText">
         {score}
       </Figure>
     </Touchable>
@@ -91,10 +93,12 @@ function ResultTile({ result }: { result: FormResult }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  ownLine: { flexBasis: '100%' },
   name: { flex: 1 },
   noResults: { alignSelf: 'center' },
-  result: { alignItems: 'center', gap: 2 },
-  tile: { width: 29, height: 27, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
+  result: { width: 29, gap: 2 },
+  wideResult: { width: '18%' },
+  tile: { height: 27, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
 });

@@ -8,6 +8,7 @@ import type { HeadToHead, Match } from '@/api/generated';
 import { Card, CardHeading, Figure, Icon, ListRow, Text } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { formatMatchTitle } from '@/utils/matchStatus';
 
@@ -20,7 +21,7 @@ export function HeadToHeadCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(useIsWide());
   const meetingCount = headToHead.homeWinCount + headToHead.drawCount + headToHead.awayWinCount;
   if (meetingCount === 0) {
     return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Match } from '@/api/generated';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -8,10 +8,10 @@ import { Toggle } from '@/components/ui/Toggle';
 import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useFollowActions, type FollowedMatch } from '@/hooks/useFollowing';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePreference } from '@/hooks/usePreference';
 import { formatMatchTitle, hasStarted } from '@/utils/matchStatus';
 
-const MIN_WIDTH_WITH_ICONS = 360;
 const ALERTS = {
   kickoff: { icon: 'notifications-outline', field: 'notifyKickoff', preference: 'isKickoffAlertEnabled' },
   goal: { icon: 'football-outline', field: 'notifyGoals', preference: 'isGoalAlertEnabled' },
@@ -48,8 +48,7 @@ function AlertSwitch({
   const { icon, field, preference } = ALERTS[kind];
   const [isEnabledInSettings] = usePreference(preference);
   const { saveFollowedMatch } = useFollowActions();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const hasRoomForIcon = !useIsNarrow();
   const isOn = followedMatch[field];
   const title = t(`following.alertKinds.${kind}`);
   const warning = isOn && !isEnabledInSettings ? t('saved.matches.alertsOff') : undefined;

@@ -63,22 +63,28 @@ export function SubscribeScreen({ navigation, route }: RootScreenProps<'Subscrib
           {t('subscribe.appeal')}
         </Text>
         <FeatureTable selectedTier={selectedTier} requestedFeature={route.params?.feature} />
-        <OfferCards
-          query={offersQuery}
-          currentTier={currentTier}
-          selectedTier={selectedTier}
-          onSelect={setSelectedTier}
+        <Button
+          variant="plain"
+          label={t('subscribe.restore')}
+          isBusy={isRestoring}
+          isDisabled={purchase.isPending}
+          onPress={restorePurchases}
         />
       </ScreenScrollView>
       <ScreenFooter>
         <View style={styles.actions}>
+          <OfferCards
+            query={offersQuery}
+            currentTier={currentTier}
+            selectedTier={selectedTier}
+            onSelect={setSelectedTier}
+          />
           {failure && (
             <Text
               role="alert"
               variant="captionMedium"
               tone={failure === 'cancelled' ? 'tintedText' : 'danger'}
               align="center"
-              style={styles.failure}
             >
               {failureMessage}
             </Text>
@@ -91,13 +97,6 @@ export function SubscribeScreen({ navigation, route }: RootScreenProps<'Subscrib
             }
             onPress={buySelectedTier}
           />
-          <Button
-            variant="plain"
-            label={t('subscribe.restore')}
-            isBusy={isRestoring}
-            isDisabled={purchase.isPending}
-            onPress={restorePurchases}
-          />
           <Text variant="small" tone="secondaryText" align="center">
             {t('subscribe.terms')}
           </Text>
@@ -109,6 +108,5 @@ export function SubscribeScreen({ navigation, route }: RootScreenProps<'Subscrib
 
 const styles = StyleSheet.create({
   appeal: { maxWidth: 300, alignSelf: 'center', marginBottom: spacing.sm },
-  actions: { width: '100%', maxWidth: 608, alignSelf: 'center' },
-  failure: { marginBottom: spacing.sm },
+  actions: { width: '100%', maxWidth: 608, alignSelf: 'center', gap: spacing.sm },
 });
