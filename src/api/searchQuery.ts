@@ -1,7 +1,7 @@
 import { onlineManager, type UseQueryOptions } from '@tanstack/react-query';
 
 import { foldText } from '@/utils/foldText';
-import { hasStarted } from '@/utils/matchStatus';
+import { hasFullCoverage, hasStarted } from '@/utils/matchStatus';
 
 import { getHoldBackMs, SERVER_QUERY_KEY, type DataSource, type Snapshot } from './cachedQuery';
 import { sendRequest } from './connection';
@@ -14,8 +14,7 @@ export function searchStoredMatches(details: MatchDetail[], searchText: string):
   const foldedText = foldText(searchText.trim());
   const hasName = ({ name }: { name: string }): boolean => foldText(name).includes(foldedText);
   return details
-    .filter(({ match }) => match.competition.coverageLevel === 'full')
-    .filter(({ match }) => hasStarted(match))
+    .filter(({ match }) => hasFullCoverage(match) && hasStarted(match))
     .map(({ match, players }) => ({ match, players: foldedText ? players.filter(hasName) : [] }))
     .filter(({ match, players }) => players.length > 0 || hasName(match.homeTeam) || hasName(match.awayTeam))
     .sort((a, b) => Date.parse(b.match.kickoffUtc) - Date.parse(a.match.kickoffUtc))

@@ -89,3 +89,8 @@ export function getTrailingSide(match: Match): 'home' | 'away' | undefined {
   if (homeLead === 0) return undefined;
   return homeLead < 0 ? 'home' : 'away';
 }
+
+/** Whether the feed has every on-ball event of the match, and not only its score and main events. */
+export function hasFullCoverage({ competition }: Pick<Match, 'competition'>): boolean {
+  return competition.coverageLevel === 'full';
+}

@@ -1,7 +1,7 @@
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { formatMinuteLabel, type Goal } from '@/stats';
-import { getTeam } from '@/utils/getTeam';
+import { getTeam } from '@/utils/teams';
 import { findPlayer, getPlayerName } from '@/utils/players';
 
 import type { Marker } from './markers';

@@ -11,7 +11,7 @@ import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { formatMinuteLabel, getBuildUp, type Goal } from '@/stats';
-import { getTeam } from '@/utils/getTeam';
+import { getTeam } from '@/utils/teams';
 import { findPlayer, getPlayerName } from '@/utils/players';
 
 import { BuildUpPlayer } from './BuildUpPlayer';

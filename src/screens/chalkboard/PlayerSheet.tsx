@@ -11,6 +11,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { usePeriod } from '@/hooks/usePeriod';
 import { getLineup, selectEvents, type EventFilter } from '@/stats';
+import { getTeam } from '@/utils/teams';
 
 import { selectSubject } from './filters';
 
@@ -30,7 +31,7 @@ export function PlayerSheet({ data, filter, onSelect, onClose }: PlayerSheetProp
   const { t } = useTranslation();
   const { match, players, analysis } = data;
   const { range } = usePeriod(match.id);
-  const team = filter.teamId === match.homeTeamId ? match.homeTeam : match.awayTeam;
+  const team = getTeam(match, filter.teamId);
   const colours = useMatchColours(match).getByTeamId(team.id);
   const lineup = getLineup(analysis, players, team.id);
   const describeSubject = (playerId?: string): string =>

@@ -3,6 +3,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { EVENT_CATEGORIES, type EventCategory, type EventFilter, type ZoneArea } from '@/stats';
 import { findShortName, getPlayerName } from '@/utils/players';
+import { getTeam } from '@/utils/teams';
 
 export const FREE_CATEGORY: EventCategory = 'shots';
 
@@ -72,5 +73,5 @@ export function listConditions(filter: EventFilter, playersById: MatchData['play
 /** Returns the name of the player of `filter`, or of its team. */
 export function getSubjectName({ teamId, playerId }: EventFilter, { match, playersById }: MatchData): string {
   if (playerId) return getPlayerName(playersById.get(playerId));
-  return (teamId === match.homeTeamId ? match.homeTeam : match.awayTeam).name;
+  return getTeam(match, teamId).name;
 }

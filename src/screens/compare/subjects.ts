@@ -2,6 +2,7 @@ import type { Player, Team } from '@/api/generated';
 import type { MatchData } from '@/hooks/useMatch';
 import { aggregateRange, FULL_MATCH_RANGE, rankPlayers, type EventCategory, type EventFilter } from '@/stats';
 import { findPlayer, getPlayerName } from '@/utils/players';
+import { getOpponent, getTeam } from '@/utils/teams';
 
 import type { Comparison, ComparisonKind, Side } from './comparison';
 
@@ -17,13 +18,12 @@ export interface Subject {
 }
 
 export function resolveSubject(data: MatchData, kind: ComparisonKind, subjectId: string): Subject {
-  const { homeTeam, awayTeam } = data.match;
+  const { match } = data;
   const playerId = kind === 'player' ? subjectId : undefined;
   const player = findPlayer(data.playersById, playerId);
-  const isAway = (player?.teamId ?? subjectId) === awayTeam.id;
-  const [team, opponent] = isAway ? [awayTeam, homeTeam] : [homeTeam, awayTeam];
+  const team = getTeam(match, player?.teamId ?? subjectId);
   const name = kind === 'player' ? getPlayerName(player) : team.shortName;
-  return { data, team, opponent, playerId, player, name };
+  return { data, team, opponent: getOpponent(match, team.id), playerId, player, name };
 }
 
 export function buildFilter({ team, playerId }: Subject, categories: EventCategory[]): EventFilter {

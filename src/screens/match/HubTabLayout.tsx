@@ -6,6 +6,7 @@ import { CoverageNotice } from '@/components/match/CoverageNotice';
 import { PeriodBar } from '@/components/timeline/PeriodBar';
 import { setPeriod } from '@/context/period';
 import { usePeriod } from '@/hooks/usePeriod';
+import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { useHubMatch } from './HubContext';
 import { TAB_FEATURES, type HubTabName } from './hubTabs';
@@ -15,14 +16,14 @@ const PERIOD_BAR_TABS: readonly HubTabName[] = ['Chalkboard', 'Players', 'BuildU
 
 /** Surrounds a tab's body with its lock and its period bar. */
 export function HubTabLayout({ name, children }: { name: HubTabName; children: ReactNode }): ReactElement {
-  const hasFullCoverage = useHubMatch().match.competition.coverageLevel === 'full';
+  const { match } = useHubMatch();
   const feature = TAB_FEATURES[name];
-  if (feature && !hasFullCoverage) return <CoverageNotice />;
+  if (feature && !hasFullCoverage(match)) return <CoverageNotice />;
 
   const content = (
     <>
       <View style={styles.body}>{children}</View>
-      {hasFullCoverage && PERIOD_BAR_TABS.includes(name) && (
+      {hasFullCoverage(match) && PERIOD_BAR_TABS.includes(name) && (
         <HubPeriodBar canCompareHalves={name === 'Chalkboard'} />
       )}
     </>

@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Screen } from '@/components/ui';
 import type { MatchData } from '@/hooks/useMatch';
 import type { HubTabParamList } from '@/navigation/types';
+import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { BuildUpsTab } from '../buildUps/BuildUpsTab';
 import { ChalkboardTab } from '../chalkboard/ChalkboardTab';
@@ -30,7 +31,6 @@ export function MatchHub({ data, updatedAt }: MatchHubProps): ReactElement {
   const [height, setHeight] = useState(ESTIMATED_SCOREBOARD_HEIGHT);
   const scrollOffset = useSharedValue(0);
   const scoreboardLayout = useMemo(() => ({ height, setHeight, scrollOffset }), [height, scrollOffset]);
-  const hasFullCoverage = data.match.competition.coverageLevel === 'full';
   return (
     <HubMatchContext value={data}>
       <ScoreboardLayoutContext value={scoreboardLayout}>
@@ -43,7 +43,7 @@ export function MatchHub({ data, updatedAt }: MatchHubProps): ReactElement {
           >
             <Tabs.Screen name="Timeline" component={TimelineTab} />
 
-            {hasFullCoverage && <Tabs.Screen name="Chalkboard" component={ChalkboardTab} />}
+            {hasFullCoverage(data.match) && <Tabs.Screen name="Chalkboard" component={ChalkboardTab} />}
 
             <Tabs.Screen name="Compare" component={CompareTab} />
 

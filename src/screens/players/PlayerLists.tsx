@@ -7,7 +7,7 @@ import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { rankPlayers, type RangeAggregate } from '@/stats';
-import { getTeam } from '@/utils/getTeam';
+import { getTeam } from '@/utils/teams';
 
 import { LineupList } from './LineupList';
 import { PlayerRow } from './PlayerRow';

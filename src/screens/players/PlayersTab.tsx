@@ -8,6 +8,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { usePeriod } from '@/hooks/usePeriod';
 import type { HubTabProps } from '@/navigation/types';
 import { aggregateRange, type MinuteRange } from '@/stats';
+import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { useHubMatch } from '../match/HubContext';
 import { useHubShare } from '../match/useHubShare';
@@ -43,16 +44,15 @@ const Players = memo(function Players({ data, range, navigation }: PlayersProps)
   const aggregate = useMemo(() => aggregateRange(analysis, range), [analysis, range]);
   const [teamId, setTeamId] = useState(match.homeTeamId);
   const [view, setView] = useState<ShapeView>('influence');
-  const hasFullCoverage = match.competition.coverageLevel === 'full';
 
   const openPlayer = (playerId: string): void => navigation.navigate('PlayerDetail', { matchId, playerId });
   const openPasses = (passPair: [string, string]): void =>
     navigation.navigate('Chalkboard', { filter: { teamId, categories: ['passes'], passPair } });
-  useHubShare(() => ({ kind: view, matchId, teamId, range }), hasFullCoverage);
+  useHubShare(() => ({ kind: view, matchId, teamId, range }), hasFullCoverage(match));
 
   const teamProps = { data, teamId, aggregate };
   const teamSwitch = <TeamSwitch match={match} teamId={teamId} onChange={setTeamId} />;
-  if (!hasFullCoverage) {
+  if (!hasFullCoverage(match)) {
     return (
       <ScreenScrollView hasBottomInset>
         <Columns

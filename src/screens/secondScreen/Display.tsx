@@ -9,6 +9,7 @@ import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { Card, Icon, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
+import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { CycleBar } from './CycleBar';
 import { GoalTakeover } from './GoalTakeover';
@@ -46,19 +47,18 @@ export function Display({ data, updatedAt, cycle, hint }: DisplayProps): ReactEl
   const { scale, isPortrait } = useLayout();
   const insets = useSafeAreaInsets();
   const scoringTeamId = useGoalTakeover(data.match);
-  const hasFullCoverage = data.match.competition.coverageLevel === 'full';
   const Panel = PANEL_COMPONENTS[cycle.panel];
   const isHintShown = hint !== undefined && (isPortrait || cycle.state !== 'playing');
 
   const tap = Gesture.Tap()
     .withTestId('panel-tap')
     .runOnJS(true)
-    .enabled(hasFullCoverage)
+    .enabled(hasFullCoverage(data.match))
     .onStart(cycle.togglePlayback);
   const swipe = Gesture.Pan()
     .withTestId('panel-swipe')
     .runOnJS(true)
-    .enabled(hasFullCoverage)
+    .enabled(hasFullCoverage(data.match))
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .onEnd(({ translationX }) => cycle.movePanel(translationX < 0 ? 1 : -1));
 
@@ -95,7 +95,7 @@ export function Display({ data, updatedAt, cycle, hint }: DisplayProps): ReactEl
             </Animated.View>
           </View>
         </GestureDetector>
-        {hasFullCoverage ? (
+        {hasFullCoverage(data.match) ? (
           <CycleBar cycle={cycle} isHeld={scoringTeamId !== undefined} />
         ) : (
           <ScaledText size={24} tone="tintedText" align="center" style={styles.notice}>

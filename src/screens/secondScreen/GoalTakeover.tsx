@@ -14,6 +14,7 @@ import { joinDetails } from '@/utils/joinDetails';
 import { formatMatchTitle } from '@/utils/matchStatus';
 import { findPlayer, getPlayerName } from '@/utils/players';
 import { getBackdropColour } from '@/utils/teamColours';
+import { getTeam } from '@/utils/teams';
 
 import { useLayout } from './layout';
 import { ScaledFigure, ScaledText } from './ScaledText';
@@ -37,7 +38,7 @@ export function GoalTakeover({ data, teamId }: { data: MatchData; teamId: string
         colors={[getBackdropColour(colours.fill, theme), theme.colours.background]}
         style={[styles.content, { padding: 32 * scale }]}
       >
-        <TeamBadge team={isHome ? match.homeTeam : match.awayTeam} colours={colours} size={130 * scale} />
+        <TeamBadge team={getTeam(match, teamId)} colours={colours} size={130 * scale} />
         <ScaledFigure size={260} colour={colours.tint}>
           {t('secondScreen.goal')}
         </ScaledFigure>

@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useAccess } from '@/hooks/useAccess';
 import { useIsWide } from '@/hooks/useIsWide';
+import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { useHubMatch } from '../HubContext';
 import { TAB_FEATURES, type HubTabName } from '../hubTabs';
@@ -58,9 +59,9 @@ function HubTab({ name, isSelected, onSelect }: HubTabProps): ReactElement {
   const styles = useStyles();
   const feature = TAB_FEATURES[name];
   const { isUnlocked, requireAccess } = useAccess(feature ?? 'chalkboards');
-  const hasFullCoverage = useHubMatch().match.competition.coverageLevel === 'full';
+  const { match } = useHubMatch();
   // A match without detailed data has nothing behind the lock to sell.
-  const isLocked = feature !== undefined && !isUnlocked && hasFullCoverage;
+  const isLocked = feature !== undefined && !isUnlocked && hasFullCoverage(match);
   const label = t(`hub.tabs.${name}`);
   return (
     <Touchable

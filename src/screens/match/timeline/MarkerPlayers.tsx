@@ -10,7 +10,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { spacing, type Colours } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
-import { getTeam } from '@/utils/getTeam';
+import { getTeam } from '@/utils/teams';
 import { findPlayer, getPlayerName } from '@/utils/players';
 import type { TeamColours } from '@/utils/teamColours';
 

@@ -16,6 +16,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import type { HubTabProps } from '@/navigation/types';
 import { formatMinuteLabel, isOnBall } from '@/stats';
+import { hasFullCoverage } from '@/utils/matchStatus';
 import { findPlayer } from '@/utils/players';
 
 import { MarkerPlayers } from './MarkerPlayers';
@@ -36,7 +37,6 @@ export function MarkerSheet({ data, markers, marker, onSelect }: MarkerSheetProp
   const { match } = data;
   const colours = useMatchColours(match);
   const { event, kind, goal, isHome } = marker;
-  const hasFullCoverage = match.competition.coverageLevel === 'full';
   const penaltyOutcome = kind === 'missedPenalty' ? describeOutcome(event) : null;
   const detail = goal ? describeScore(data, goal) : penaltyOutcome;
   const player = findPlayer(data.playersById, event.playerId);
@@ -94,9 +94,13 @@ export function MarkerSheet({ data, markers, marker, onSelect }: MarkerSheetProp
           />
         </View>
       </View>
-      <MarkerPlayers data={data} marker={marker} onOpenPlayer={hasFullCoverage ? openPlayer : undefined} />
-      {hasFullCoverage && isOnBall(event) && <ShotDetail data={data} marker={marker} />}
-      {hasFullCoverage && kind !== 'substitution' && (
+      <MarkerPlayers
+        data={data}
+        marker={marker}
+        onOpenPlayer={hasFullCoverage(match) ? openPlayer : undefined}
+      />
+      {hasFullCoverage(match) && isOnBall(event) && <ShotDetail data={data} marker={marker} />}
+      {hasFullCoverage(match) && kind !== 'substitution' && (
         <View style={styles.buttons}>
           {player && (
             <Button

@@ -11,6 +11,7 @@ import type { Period } from '@/context/period';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { MatchData } from '@/hooks/useMatch';
+import { hasFullCoverage } from '@/utils/matchStatus';
 
 const WIDE_GRAPH_HEIGHT = 130;
 
@@ -27,14 +28,13 @@ export const TimelineCard = memo(function TimelineCard(props: TimelineCardProps)
   const isWide = useIsWide();
   const [graph, setGraph] = useState<GraphKind>('possession');
   const [{ width }, handleLayout] = useLayoutSize();
-  const hasFullCoverage = match.competition.coverageLevel === 'full';
   return (
-    <Card style={[styles.card, !hasFullCoverage && styles.bandOnly]}>
-      {hasFullCoverage && <GraphSwitch match={match} graph={graph} onChange={setGraph} />}
+    <Card style={[styles.card, !hasFullCoverage(match) && styles.bandOnly]}>
+      {hasFullCoverage(match) && <GraphSwitch match={match} graph={graph} onChange={setGraph} />}
       <View testID="timeline-chart" onLayout={handleLayout}>
         <InteractiveTimeline
           {...props}
-          graph={hasFullCoverage ? graph : null}
+          graph={hasFullCoverage(match) ? graph : null}
           width={width}
           graphHeight={isWide ? WIDE_GRAPH_HEIGHT : undefined}
         />

@@ -10,6 +10,7 @@ import { spacing } from '@/config/theme';
 import { findPeriodPreset, setPeriod, type Period } from '@/context/period';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePeriod } from '@/hooks/usePeriod';
+import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { useHubMatch, useScoreboardLayout } from '../HubContext';
 import { MatchInfo } from '../MatchInfo';
@@ -45,8 +46,7 @@ function TimelineContent(): ReactElement {
   const markers = useMemo(() => listMarkers(analysis), [analysis]);
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);
   const selectedMarker = markers.find(({ event }) => event.id === selectedEventId);
-  const hasFullCoverage = match.competition.coverageLevel === 'full';
-  const hasTimeline = hasFullCoverage || markers.length > 0;
+  const hasTimeline = hasFullCoverage(match) || markers.length > 0;
 
   const timeline = hasTimeline && (
     <>
@@ -64,7 +64,7 @@ function TimelineContent(): ReactElement {
       />
     </>
   );
-  const keyStats = hasFullCoverage ? (
+  const keyStats = hasFullCoverage(match) ? (
     <KeyStats data={data} period={period} />
   ) : (
     <Card>
@@ -91,7 +91,7 @@ function TimelineContent(): ReactElement {
         right={
           <>
             {isWide && keyStats}
-            {hasFullCoverage && <MoreStats data={data} period={deferredPeriod} />}
+            {hasFullCoverage(match) && <MoreStats data={data} period={deferredPeriod} />}
             <MatchInfo match={match} />
           </>
         }

@@ -23,8 +23,8 @@ import {
   type EventFilter,
 } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
-import { getTeam } from '@/utils/getTeam';
-import { formatMatchTitle } from '@/utils/matchStatus';
+import { getTeam } from '@/utils/teams';
+import { formatMatchTitle, hasFullCoverage } from '@/utils/matchStatus';
 
 import { PlayerFigures } from './PlayerFigures';
 import { PlayerHeader } from './PlayerHeader';
@@ -54,9 +54,8 @@ export function PlayerDetail({
     [analysis, range, playerId],
   );
 
-  const hasFullCoverage = match.competition.coverageLevel === 'full';
   const hasPlayed = player.isStarter || entry.substitutedOn !== null || figures.actionCount > 0;
-  const hasFigures = hasFullCoverage && hasPlayed;
+  const hasFigures = hasFullCoverage(match) && hasPlayed;
   const benchKey = match.status === 'finished' ? 'players.detail.unusedFinished' : 'players.detail.unused';
   const preset = findPeriodPreset({ range, isComparingHalves: false }, analysis.lastMinute);
 
@@ -85,8 +84,8 @@ export function PlayerDetail({
         />
       </View>
       <OfflineBanner updatedAt={updatedAt} style={styles.banner} />
-      {!hasFullCoverage && <CoverageNotice />}
-      {hasFullCoverage && !hasPlayed && (
+      {!hasFullCoverage(match) && <CoverageNotice />}
+      {hasFullCoverage(match) && !hasPlayed && (
         <EmptyState icon="shirt-outline" title={t(`${benchKey}.title`)} help={t(`${benchKey}.help`)} />
       )}
       {hasFigures && (

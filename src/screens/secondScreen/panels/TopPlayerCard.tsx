@@ -11,6 +11,7 @@ import { getInfluenceBreakdown, type RankedPlayer } from '@/stats';
 import { formatInfluence } from '@/utils/formatInfluence';
 import { joinDetails } from '@/utils/joinDetails';
 import { getSurname } from '@/utils/names';
+import { getTeam } from '@/utils/teams';
 
 import { useLayout } from '../layout';
 import { ScaledFigure, ScaledText } from '../ScaledText';
@@ -21,7 +22,7 @@ export function TopPlayerCard({ match, player, figures }: RankedPlayer & { match
   const { t } = useTranslation();
   const { scale, isPortrait } = useLayout();
   const colours = useMatchColours(match).getByTeamId(player.teamId);
-  const team = player.teamId === match.homeTeamId ? match.homeTeam : match.awayTeam;
+  const team = getTeam(match, player.teamId);
   const surname = getSurname(player.name);
   const terms = getInfluenceBreakdown(figures)
     .filter(({ points }) => points > 0)

@@ -3,6 +3,7 @@ import { darkTheme } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { findPlayer, findShortName } from '@/utils/players';
 import { getOpponentColours } from '@/utils/teamColours';
+import { getOpponent, getTeam } from '@/utils/teams';
 
 import type { Emblem } from './types';
 
@@ -21,15 +22,14 @@ export function getParticipant(
 ): Participant {
   const { homeTeam, awayTeam } = match;
   const [homeColours, awayColours] = getOpponentColours(homeTeam.colourHex, awayTeam.colourHex, darkTheme);
-  const isHome = teamId === homeTeam.id;
-  const team = isHome ? homeTeam : awayTeam;
+  const team = getTeam(match, teamId);
   const player = findPlayer(playersById, playerId);
   return {
     team,
     player,
-    colours: isHome ? homeColours : awayColours,
+    colours: team === homeTeam ? homeColours : awayColours,
     name: player?.name ?? team.shortName,
     shortName: findShortName(playersById, playerId) ?? team.shortName,
-    opponent: isHome ? awayTeam : homeTeam,
+    opponent: getOpponent(match, teamId),
   };
 }
