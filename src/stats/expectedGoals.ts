@@ -35,3 +35,7 @@ export function getExpectedGoals(event: MatchEvent): number {
       (event.setPiece === 'free_kick' ? COEFFICIENTS.freeKick : 0),
   );
 }
+
+export function sumExpectedGoals(events: readonly { expectedGoals: number }[]): number {
+  return events.reduce((sum, { expectedGoals }) => sum + expectedGoals, 0);
+}

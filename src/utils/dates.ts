@@ -13,3 +13,8 @@ export function formatRelativeDay(day: Date | string, now: Date): string | undef
   const relativeDay = RELATIVE_DAYS[differenceInCalendarDays(day, now) + 1];
   return relativeDay && i18n.t(`common.days.${relativeDay}`);
 }
+
+/** "Today", or "Sat 9 Jan" for a day that has no such name. */
+export function formatDay(day: Date | string, now: Date): string {
+  return formatRelativeDay(day, now) ?? format(day, 'EEE d MMM');
+}

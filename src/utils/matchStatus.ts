@@ -27,7 +27,10 @@ export function formatMatchTitle(match: Match): string {
   return i18n.t('common.result', { ...names, homeScore: match.homeScore, awayScore: match.awayScore });
 }
 
-function getShootoutLabels({ homeShootoutScore: home, awayShootoutScore: away }: Match) {
+export function getShootoutLabels({
+  homeShootoutScore: home,
+  awayShootoutScore: away,
+}: Match): Omit<StatusDisplay, 'kind'> | undefined {
   if (home === null || away === null) return undefined;
   return {
     label: i18n.t('common.status.shootout', { home, away }),

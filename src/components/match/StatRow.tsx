@@ -4,33 +4,36 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { formatStat } from '@/utils/formatStat';
 import type { TeamColours } from '@/utils/teamColours';
 
 import { Figure, Text } from '../ui';
 
 interface StatRowProps {
+  /** The statistic's field name, which selects its format. */
+  name: string;
   label: string;
   /** Null shows a dash. */
   left: number | null;
   right: number | null;
   leftColours: TeamColours;
   rightColours: TeamColours;
-  formatValue?: (value: number) => string;
 }
 
 /** Value, label, value over a split bar. The higher value sits in a pill of its colour. */
 export const StatRow = memo(function StatRow({
+  name,
   label,
   left,
   right,
   leftColours,
   rightColours,
-  formatValue = String,
 }: StatRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const leftText = left === null ? '–' : formatValue(left);
-  const rightText = right === null ? '–' : formatValue(right);
+
+  const leftText = formatStat(name, left);
+  const rightText = formatStat(name, right);
   const isLevel = leftText === rightText || left === null || right === null;
   const isLeftAhead = !isLevel && left > right;
   const isRightAhead = !isLevel && right > left;

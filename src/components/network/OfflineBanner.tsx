@@ -1,4 +1,3 @@
-import { colord } from 'colord';
 import { format, isToday } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Icon, Text } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { applyOpacity } from '@/utils/teamColours';
 
 interface OfflineBannerProps {
   /** The `dataUpdatedAt` of the query on screen: epoch milliseconds, or 0 without data. */
@@ -43,7 +43,7 @@ const useStyles = createStyles(({ colours }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 1,
-    borderColor: colord(colours.warning).alpha(0.25).toRgbString(),
+    borderColor: applyOpacity(colours.warning, 0.25),
     backgroundColor: colours.warningSoft,
   },
   message: { flexShrink: 1 },

@@ -14,11 +14,13 @@ import {
   isShot,
   METRES_PER_X_UNIT,
   METRES_PER_Y_UNIT,
+  sumExpectedGoals,
   type AnalyzedEvent,
   type EventCategory,
   type EventFilter,
   type ZoneFilter,
 } from '@/stats';
+import { formatExpectedGoals, formatMetres } from '@/utils/formatStat';
 import { joinDetails } from '@/utils/joinDetails';
 import { getPlayerName } from '@/utils/players';
 
@@ -58,7 +60,7 @@ export function describeOutcome(event: AnalyzedEvent): string | null {
 /** Gives a shot's distance from goal, or another event's length: "23 m". */
 export function describeDistance(event: AnalyzedEvent): string | null {
   const metres = isShot(event) ? getGoalDistanceMetres(event) : getLengthMetres(event);
-  return metres === null ? null : i18n.t('pitch.metres', { metres: Math.round(metres) });
+  return metres === null ? null : formatMetres(metres);
 }
 
 /** Says how a shot was taken, or returns null for a kick in open play. */
@@ -73,8 +75,8 @@ export function describeLocation(event: AnalyzedEvent): string {
   return i18n.t(getEndPoint(event) ? 'pitch.location.from' : 'pitch.location.in', { area });
 }
 
-export function formatExpectedGoals(expectedGoals: number): string {
-  return i18n.t('pitch.expectedGoals', { value: expectedGoals.toFixed(2) });
+export function describeExpectedGoals(expectedGoals: number): string {
+  return i18n.t('pitch.expectedGoals', { value: formatExpectedGoals(expectedGoals) });
 }
 
 /** Returns the two lines of a callout: "L. Modrić · 69'" and "Forward pass · Completed · 23 m". */
@@ -83,7 +85,7 @@ export function describeEvent(
   player: Player | undefined,
 ): { title: string; detail: string } {
   const details = isShot(event)
-    ? [describeOutcome(event), describeTechnique(event), formatExpectedGoals(event.expectedGoals)]
+    ? [describeOutcome(event), describeTechnique(event), describeExpectedGoals(event.expectedGoals)]
     : [describeAction(event), describeOutcome(event), describeDistance(event)];
   return {
     title: joinDetails([getPlayerName(player), formatMinuteLabel(event)]),
@@ -107,8 +109,7 @@ export function describeHeadline(
 ): string | null {
   const [category] = categories;
   if (!category || categories.length > 1 || events.length === 0) return null;
-  if (category === 'shots')
-    return formatExpectedGoals(events.reduce((sum, shot) => sum + shot.expectedGoals, 0));
+  if (category === 'shots') return describeExpectedGoals(sumExpectedGoals(events));
   const { totalCount, successCount } = countCategory(events, category);
   const percentage = getPercentage(successCount, totalCount);
   if (category === 'passes' || category === 'crosses') return i18n.t('pitch.accuracy', { percentage });

@@ -54,7 +54,7 @@ function HalfCard({
       <View style={styles.halfHeading}>
         <View style={styles.row}>
           <Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-            {t(`chalkboard.halves.${half}`)}
+            {t(`timeline.presets.${half}`)}
           </Text>
           <AttackLabel view={view.view} />
         </View>

@@ -18,6 +18,7 @@ import { spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatMinuteLabel, getOutcome, isShot, type AnalyzedEvent } from '@/stats';
+import { formatExpectedGoals } from '@/utils/formatStat';
 import { joinDetails } from '@/utils/joinDetails';
 import { getPlayerName } from '@/utils/players';
 
@@ -46,7 +47,7 @@ function ShotResult({ shot }: { shot: AnalyzedEvent }): ReactElement {
   return (
     <>
       <Text variant="small" tone="tintedText">
-        <Figure size={18}>{shot.expectedGoals.toFixed(2)}</Figure> {t('chalkboard.expectedGoals')}
+        <Figure size={18}>{formatExpectedGoals(shot.expectedGoals)}</Figure> {t('chalkboard.expectedGoals')}
       </Text>
       <MarkGlyph shape={shot.type === 'goal' ? 'goal' : 'circle'} outcome={getOutcome(shot)} />
     </>

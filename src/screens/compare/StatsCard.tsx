@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { StatRow } from '@/components/match/StatRow';
 import { Card } from '@/components/ui';
 import type { MinuteRange } from '@/stats';
-import { getStatFormatter } from '@/utils/formatStat';
 
 import { getSubjectStats, type ComparisonStat } from './comparisonStats';
 import type { Subjects } from './useSubjects';
@@ -29,12 +28,12 @@ export const StatsCard = memo(function StatsCard({
       {stats.map((stat) => (
         <StatRow
           key={stat}
+          name={stat}
           label={t(`timeline.stats.${stat}`)}
           left={leftValues[stat]}
           right={rightValues[stat]}
           leftColours={left.colours}
           rightColours={right.colours}
-          formatValue={getStatFormatter(stat)}
         />
       ))}
     </Card>

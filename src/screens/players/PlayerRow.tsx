@@ -10,7 +10,7 @@ import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Figures, LineupEntry } from '@/stats';
-import { formatInfluence } from '@/utils/formatInfluence';
+import { formatInfluence } from '@/utils/formatStat';
 import { joinDetails } from '@/utils/joinDetails';
 import type { TeamColours } from '@/utils/teamColours';
 

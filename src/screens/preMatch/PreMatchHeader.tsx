@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { Figure, Icon, ScreenHeader, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { useNow } from '@/hooks/useNow';
-import { formatRelativeDay, formatTime } from '@/utils/dates';
+import { formatDay, formatTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { formatCountdown } from './countdown';
@@ -26,7 +25,7 @@ export function PreMatchHeader({ match }: { match: Match }): ReactElement {
           {formatTime(match.kickoffUtc)}
         </Figure>
         <Text variant="caption" tone="tintedText">
-          {formatRelativeDay(match.kickoffUtc, now) ?? format(match.kickoffUtc, 'EEE d MMM')}
+          {formatDay(match.kickoffUtc, now)}
         </Text>
       </MatchBanner>
       <View style={styles.venue}>

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { showToast } from '@/context/toast';
 import { useFollowActions, type FollowedMatch } from '@/hooks/useFollowing';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
-import { formatRelativeDay } from '@/utils/dates';
+import { formatDay } from '@/utils/dates';
 import { formatMatchTitle } from '@/utils/matchStatus';
 
 import { AlertSwitches } from './AlertSwitches';
@@ -28,7 +27,7 @@ export function FollowedMatchCard({ followedMatch, match }: FollowedMatchCardPro
   const isOffline = useIsOffline();
   const { unfollowMatch, saveFollowedMatch } = useFollowActions();
   const title = match ? formatMatchTitle(match) : t('saved.matches.unavailable.title');
-  const day = match && (formatRelativeDay(match.kickoffUtc, now) ?? format(match.kickoffUtc, 'EEE d MMM'));
+  const day = match && formatDay(match.kickoffUtc, now);
 
   async function unfollowWithUndo(): Promise<void> {
     if (!(await unfollowMatch(followedMatch.matchId))) return;

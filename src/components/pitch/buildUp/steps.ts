@@ -3,7 +3,7 @@ import { getGoalDistanceMetres, isShot, type AnalyzedEvent, type BuildUp } from 
 import { joinDetails } from '@/utils/joinDetails';
 import { findShortName, type PlayersById } from '@/utils/players';
 
-import { formatExpectedGoals } from '../descriptions';
+import { describeExpectedGoals } from '../descriptions';
 
 /** One step for each event of the chain, and one for the goal. */
 export function listBuildUpSteps({ events, shot }: BuildUp): AnalyzedEvent[] {
@@ -60,6 +60,6 @@ export function describeBuildUp({ kind, passCount, durationSeconds, shot }: Buil
     kind !== 'move' && kind !== 'looseBall' && i18n.t(`buildUps.kind.${kind}`),
     passCount > 0 && `${passCount} ${i18n.t('pitch.noun.passes', { count: passCount })}`,
     hasDuration && i18n.t('buildUps.seconds', { count: durationSeconds }),
-    kind !== 'ownGoal' && formatExpectedGoals(shot.expectedGoals),
+    kind !== 'ownGoal' && describeExpectedGoals(shot.expectedGoals),
   ]);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getPlayerFigures, type AveragePosition, type RangeAggregate } from '@/stats';
-import { formatInfluence } from '@/utils/formatInfluence';
+import { formatInfluence } from '@/utils/formatStat';
 import type { TeamColours } from '@/utils/teamColours';
 
 import { Pitch } from '../Pitch';

@@ -4,6 +4,7 @@ import { G, Path, Text as SvgText } from 'react-native-svg';
 import { fonts } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { getExpectedGoalsRace, type ExpectedGoalsStep, type MinuteRange } from '@/stats';
+import { formatExpectedGoals } from '@/utils/formatStat';
 
 import { buildCirclePath } from '../../pitch';
 import { getClockX, getRangeBounds } from '../timeScale';
@@ -82,7 +83,7 @@ export function ExpectedGoalsGraph({
               fontSize={LABEL_SIZE * scale}
               fill={tint}
             >
-              {getTotal(race[side]).toFixed(2)}
+              {formatExpectedGoals(getTotal(race[side]))}
             </SvgText>
           </G>
         );

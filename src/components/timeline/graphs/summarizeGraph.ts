@@ -2,6 +2,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { getExpectedGoalsRace, getMomentum, isInRange, type MinuteRange } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
+import { formatExpectedGoals } from '@/utils/formatStat';
 import { getPossessionPercentages } from '@/utils/possession';
 
 import { getTotal } from './ExpectedGoalsGraph';
@@ -17,7 +18,7 @@ function getSideValues({ analysis, possession }: MatchData, graph: GraphKind, ra
     };
   }
   const race = getExpectedGoalsRace(analysis, range);
-  return { home: getTotal(race.home).toFixed(2), away: getTotal(race.away).toFixed(2) };
+  return { home: formatExpectedGoals(getTotal(race.home)), away: formatExpectedGoals(getTotal(race.away)) };
 }
 
 /** Says in words what a graph shows in `range`, for screen readers. */

@@ -8,14 +8,8 @@ import { pitchColours, radii, spacing } from '@/config/theme';
 import { useAccess } from '@/hooks/useAccess';
 import type { SavedComparison } from '@/hooks/useSavedComparisons';
 import { i18n } from '@/i18n';
-import {
-  findRangePreset,
-  MAX_RANGE_MINUTE,
-  selectEvents,
-  type EventCategory,
-  type MinuteRange,
-} from '@/stats';
-import { formatRange } from '@/utils/formatRange';
+import { MAX_RANGE_MINUTE, selectEvents, type EventCategory, type MinuteRange } from '@/stats';
+import { describeRange } from '@/utils/formatRange';
 import { joinDetails } from '@/utils/joinDetails';
 import { formatMatchTitle } from '@/utils/matchStatus';
 
@@ -28,8 +22,7 @@ import { getLastMinute, useSubjects, type ColouredSubject, type Subjects } from 
 
 function describeScope(subjects: Subjects | undefined, range: MinuteRange): string {
   const lastMinute = subjects ? getLastMinute(subjects) : MAX_RANGE_MINUTE;
-  const preset = findRangePreset(range, lastMinute);
-  const period = preset ? i18n.t(`timeline.presets.${preset}`) : formatRange(range, lastMinute);
+  const period = describeRange(range, lastMinute);
   if (!subjects) return period;
   const { match } = subjects.left.data;
   return joinDetails([

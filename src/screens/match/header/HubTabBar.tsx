@@ -66,7 +66,7 @@ function HubTab({ name, isSelected, onSelect }: HubTabProps): ReactElement {
   return (
     <Touchable
       role="tab"
-      label={isLocked ? t('hub.lockedTab', { label }) : label}
+      label={isLocked ? t('subscribe.lockedLabel', { label }) : label}
       aria-selected={isSelected}
       onPress={isLocked ? () => requireAccess(onSelect) : onSelect}
       style={styles.tab}

@@ -8,7 +8,7 @@ import { spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import type { MatchColours } from '@/hooks/useMatchColours';
 
-import { getStatFormatter } from '@/utils/formatStat';
+import { formatStat } from '@/utils/formatStat';
 import { type MatchStats, type StatName } from '@/utils/teamStats';
 
 export function HalvesHeading({ title }: { title: string }): ReactElement {
@@ -27,10 +27,6 @@ export function HalvesHeading({ title }: { title: string }): ReactElement {
       </Text>
     </View>
   );
-}
-
-function formatStat(name: StatName, value: number | null): string {
-  return value === null ? '–' : getStatFormatter(name)(value);
 }
 
 interface HalvesStatRowProps {

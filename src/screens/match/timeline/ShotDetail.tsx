@@ -20,6 +20,7 @@ import { createStyles } from '@/context/ThemeContext';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { getBuildUp, getGoalDistanceMetres, type AnalyzedEvent } from '@/stats';
+import { formatExpectedGoals, formatMetres } from '@/utils/formatStat';
 import { findPlayer } from '@/utils/players';
 
 import { describeShotSource } from './markerLines';
@@ -43,8 +44,8 @@ export function ShotDetail({
   const shot = goal ? getBuildUp(data.analysis, goal).shot : event;
   const assist = goal?.assist;
   const figures = {
-    expectedGoals: event.isOwnGoal ? '–' : event.expectedGoals.toFixed(2),
-    distance: t('pitch.metres', { metres: Math.round(getGoalDistanceMetres(shot)) }),
+    expectedGoals: event.isOwnGoal ? '–' : formatExpectedGoals(event.expectedGoals),
+    distance: formatMetres(getGoalDistanceMetres(shot)),
     source: describeShotSource(event),
   };
 

@@ -11,7 +11,6 @@ import { RANGE_PRESETS } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
 
 import { HalvesHeading, HalvesStatRow } from './HalvesStatRow';
-import { getStatFormatter } from '@/utils/formatStat';
 import { getMatchStats, STAT_GROUPS, type StatGroup } from '@/utils/teamStats';
 
 interface StatsProps {
@@ -48,12 +47,12 @@ function RangeCards({ data, period: { range }, groups }: StatCardsProps): ReactE
       {STAT_GROUPS[group].map((name) => (
         <StatRow
           key={name}
+          name={name}
           label={t(`timeline.stats.${name}`)}
           left={home[name]}
           right={away[name]}
           leftColours={colours.home}
           rightColours={colours.away}
-          formatValue={getStatFormatter(name)}
         />
       ))}
     </Card>

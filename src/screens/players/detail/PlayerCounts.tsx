@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { Figures } from '@/stats';
+import { formatExpectedGoals } from '@/utils/formatStat';
 
 /** A longer ratio needs smaller figures on a small phone. */
 const MAX_TWO_DIGIT_COUNT = 99;
@@ -18,7 +19,7 @@ function listCountRows(figures: Figures) {
       ['goals', figures.goalCount],
       ['assists', figures.assistCount],
       ['onTarget', [figures.shotOnTargetCount, figures.shotCount]],
-      ['expectedGoals', figures.expectedGoals.toFixed(2)],
+      ['expectedGoals', formatExpectedGoals(figures.expectedGoals)],
     ],
     [
       ['passes', [figures.completedPassCount, figures.passCount]],

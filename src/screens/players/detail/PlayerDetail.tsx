@@ -9,7 +9,6 @@ import { OfflineBanner } from '@/components/network/OfflineBanner';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Button, EmptyState, Screen, ScreenFooter, ScreenHeader } from '@/components/ui';
 import { spacing } from '@/config/theme';
-import { findPeriodPreset } from '@/context/period';
 import { useAccess } from '@/hooks/useAccess';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
@@ -22,7 +21,7 @@ import {
   getPlayerFigures,
   type EventFilter,
 } from '@/stats';
-import { formatRange } from '@/utils/formatRange';
+import { describeRange } from '@/utils/formatRange';
 import { getTeam } from '@/utils/teams';
 import { formatMatchTitle, hasFullCoverage } from '@/utils/matchStatus';
 
@@ -57,7 +56,6 @@ export function PlayerDetail({
   const hasPlayed = player.isStarter || entry.substitutedOn !== null || figures.actionCount > 0;
   const hasFigures = hasFullCoverage(match) && hasPlayed;
   const benchKey = match.status === 'finished' ? 'players.detail.unusedFinished' : 'players.detail.unused';
-  const preset = findPeriodPreset({ range, isComparingHalves: false }, analysis.lastMinute);
 
   const openCell = (cellIndex: number): void => {
     const zone: EventFilter['zone'] = { area: { kind: 'cells', cells: [cellIndex] }, point: 'start' };
@@ -73,7 +71,7 @@ export function PlayerDetail({
         <TeamBackdrop leftColour={colours.fill} />
         <ScreenHeader
           title={formatMatchTitle(match)}
-          subtitle={preset ? t(`timeline.presets.${preset}`) : formatRange(range, analysis.lastMinute)}
+          subtitle={describeRange(range, analysis.lastMinute)}
           actions={hasFigures && <ShareButton subject={{ kind: 'player', matchId, playerId, range }} />}
         />
         <PlayerHeader

@@ -6,7 +6,7 @@ import { PlayerDisc } from '@/components/match/PlayerDisc';
 import { Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { LineupEntry } from '@/stats';
-import { formatInfluence } from '@/utils/formatInfluence';
+import { formatInfluence } from '@/utils/formatStat';
 import { joinDetails } from '@/utils/joinDetails';
 import type { TeamColours } from '@/utils/teamColours';
 

@@ -10,7 +10,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { FULL_MATCH_RANGE } from '@/stats';
-import { getStatFormatter } from '@/utils/formatStat';
+import { formatStat } from '@/utils/formatStat';
 import { getMatchStats, type StatName } from '@/utils/teamStats';
 
 import { useLayout } from '../layout';
@@ -63,9 +63,7 @@ export function TeamStatsCard({ data, names }: { data: MatchData; names: StatNam
   return (
     <Card isDivided style={styles.fill}>
       {names.map((name) => {
-        const [left, right] = [home[name], away[name]].map((value) =>
-          value === null ? '–' : getStatFormatter(name)(value),
-        );
+        const [left, right] = [home[name], away[name]].map((value) => formatStat(name, value));
         const label = t(`timeline.stats.${name}`);
         return (
           <View

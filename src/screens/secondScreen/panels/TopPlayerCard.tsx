@@ -8,7 +8,7 @@ import { TeamBackdrop } from '@/components/match/TeamBackdrop';
 import { Card, Divider, Icon } from '@/components/ui';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { getInfluenceBreakdown, type RankedPlayer } from '@/stats';
-import { formatInfluence } from '@/utils/formatInfluence';
+import { formatInfluence } from '@/utils/formatStat';
 import { joinDetails } from '@/utils/joinDetails';
 import { getSurname } from '@/utils/names';
 import { getTeam } from '@/utils/teams';

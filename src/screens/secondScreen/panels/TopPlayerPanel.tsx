@@ -8,7 +8,7 @@ import { Card, EmptyState } from '@/components/ui';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { aggregateRange, FULL_MATCH_RANGE, rankPlayers } from '@/stats';
-import { formatInfluence } from '@/utils/formatInfluence';
+import { formatInfluence } from '@/utils/formatStat';
 
 import { useLayout } from '../layout';
 import { ScaledFigure, ScaledText } from '../ScaledText';

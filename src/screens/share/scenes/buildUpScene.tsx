@@ -18,6 +18,7 @@ import {
   type AnalyzedEvent,
   type BuildUp,
 } from '@/stats';
+import { formatExpectedGoals, formatMetres } from '@/utils/formatStat';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { buildFileStem, buildHeading } from './captions';
@@ -47,11 +48,11 @@ function listFigures(buildUp: BuildUp, step: AnalyzedEvent): CardFigure[] {
     },
   ];
   const distance = {
-    value: i18n.t('pitch.metres', { metres: Math.round(getGoalDistanceMetres(shot)) }),
+    value: formatMetres(getGoalDistanceMetres(shot)),
     label: i18n.t('share.figures.distance'),
   };
   const expectedGoals = {
-    value: shot.expectedGoals.toFixed(2),
+    value: formatExpectedGoals(shot.expectedGoals),
     label: i18n.t('share.figures.expectedGoals'),
   };
   return [...(passCount > 0 ? moveFigures : []), distance, ...(kind === 'ownGoal' ? [] : [expectedGoals])];

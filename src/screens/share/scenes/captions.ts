@@ -2,8 +2,9 @@ import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { findRangePreset, formatMatchClock, type MinuteRange } from '@/stats';
 import { foldText } from '@/utils/foldText';
-import { formatRange } from '@/utils/formatRange';
+import { describeRange } from '@/utils/formatRange';
 import { joinDetails } from '@/utils/joinDetails';
+import { formatMatchTitle, getShootoutLabels } from '@/utils/matchStatus';
 
 import type { Participant } from './participant';
 import type { CardHeading } from './types';
@@ -12,15 +13,8 @@ const MAX_FILE_NAME_WORD_COUNT = 8;
 
 /** "Harbour 2–1 Moorland", with any shoot-out. */
 export function describeResult({ match }: MatchData): string {
-  const { homeTeam, awayTeam, homeScore, awayScore, homeShootoutScore, awayShootoutScore } = match;
-  const result = i18n.t('common.result', {
-    home: homeTeam.shortName,
-    away: awayTeam.shortName,
-    homeScore,
-    awayScore,
-  });
-  if (homeShootoutScore == null) return result;
-  return `${result} (${i18n.t('common.status.shootoutShort', { home: homeShootoutScore, away: awayShootoutScore })})`;
+  const shootout = getShootoutLabels(match);
+  return shootout ? `${formatMatchTitle(match)} (${shootout.shortLabel})` : formatMatchTitle(match);
 }
 
 export function describeMatch(data: MatchData): string {
@@ -30,9 +24,8 @@ export function describeMatch(data: MatchData): string {
 
 /** Names `range` as a condition. The whole of a finished match is none. */
 export function describePeriod({ match, analysis }: MatchData, range: MinuteRange): string[] {
-  const preset = findRangePreset(range, analysis.lastMinute);
-  if (preset === null) return [formatRange(range, analysis.lastMinute)];
-  if (preset !== 'fullMatch') return [i18n.t(`share.periods.${preset}`)];
+  const { lastMinute } = analysis;
+  if (findRangePreset(range, lastMinute) !== 'fullMatch') return [describeRange(range, lastMinute)];
   if (match.status === 'finished') return [];
   if (match.status === 'halftime') return [i18n.t('share.periods.atHalftime')];
   const clock = formatMatchClock(match);

@@ -64,8 +64,8 @@ export function buildHalvesScene({ filter }: ShareSubjectOf<'halves'>, data: Mat
   return {
     heading: buildHeading(data, participant, topic, conditions),
     panels: [
-      { ...first, name: i18n.t('share.periods.firstHalf') },
-      { ...second, name: i18n.t('share.periods.secondHalf') },
+      { ...first, name: i18n.t('timeline.presets.firstHalf') },
+      { ...second, name: i18n.t('timeline.presets.secondHalf') },
     ],
     text: buildSentence(clause, conditions),
     fileStem: buildFileStem(participant.shortName, topic, 'halves'),

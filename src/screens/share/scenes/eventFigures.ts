@@ -4,10 +4,12 @@ import {
   countCategory,
   getLengthMetres,
   getPercentage,
+  sumExpectedGoals,
   type AnalyzedEvent,
   type EventCategory,
   type EventFilter,
 } from '@/stats';
+import { formatExpectedGoals, formatMetres } from '@/utils/formatStat';
 
 import type { CardFigure } from './types';
 
@@ -17,10 +19,6 @@ const RATE_LABELS: Partial<Record<EventCategory, 'accuracy' | 'winRate'>> = {
   takeOns: 'winRate',
   tackles: 'winRate',
 };
-
-export function sumExpectedGoals(events: readonly AnalyzedEvent[]): number {
-  return events.reduce((sum, { expectedGoals }) => sum + expectedGoals, 0);
-}
 
 function toFigure({ count, label, shape, outcome }: LegendItem): CardFigure {
   return {
@@ -49,7 +47,7 @@ function getAverageLength(events: readonly AnalyzedEvent[]): string {
   const lengths = events.flatMap((event) => getLengthMetres(event) ?? []);
   if (lengths.length === 0) return '–';
   const metres = lengths.reduce((sum, length) => sum + length, 0) / lengths.length;
-  return i18n.t('pitch.metres', { metres: Math.round(metres) });
+  return formatMetres(metres);
 }
 
 /** The figure that sums up one category, if it has one. */
@@ -59,7 +57,10 @@ function getSummaryFigure(
   hasOneOutcome: boolean,
 ): CardFigure | null {
   if (category === 'shots') {
-    return { value: sumExpectedGoals(events).toFixed(2), label: i18n.t('share.figures.expectedGoals') };
+    return {
+      value: formatExpectedGoals(sumExpectedGoals(events)),
+      label: i18n.t('share.figures.expectedGoals'),
+    };
   }
   if (category === 'chances') {
     const count = events.filter(({ isAssist }) => isAssist).length;

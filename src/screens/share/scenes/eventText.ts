@@ -3,12 +3,12 @@ import { i18n } from '@/i18n';
 import {
   countCategory,
   isInCategory,
+  sumExpectedGoals,
   type AnalyzedEvent,
   type EventCategory,
   type EventFilter,
 } from '@/stats';
-
-import { sumExpectedGoals } from './eventFigures';
+import { formatExpectedGoals } from '@/utils/formatStat';
 
 const MAX_NAMED_CATEGORY_COUNT = 2;
 const MAX_COUNTED_CATEGORY_COUNT = 3;
@@ -63,7 +63,7 @@ export function describeEvents(
       return i18n.t('share.text.shots', {
         count: events.filter(({ type }) => type === 'goal').length,
         total,
-        expectedGoals: sumExpectedGoals(events).toFixed(2),
+        expectedGoals: formatExpectedGoals(sumExpectedGoals(events)),
       });
     case 'chances':
       return i18n.t('share.text.created', { count: events.length });

@@ -4,7 +4,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import type { ShareSubjectOf } from '@/navigation/shareSubject';
 import { aggregateRange, getPlayerFigures, type Figures } from '@/stats';
-import { formatInfluence } from '@/utils/formatInfluence';
+import { formatInfluence } from '@/utils/formatStat';
 
 import { buildFileStem, buildHeading, buildSentence, describePeriod } from './captions';
 import { joinPhrases } from './eventText';

@@ -12,7 +12,7 @@ import {
   rankPlayers,
   type PassCombination,
 } from '@/stats';
-import { formatInfluence } from '@/utils/formatInfluence';
+import { formatInfluence } from '@/utils/formatStat';
 import { getShortName } from '@/utils/names';
 
 import { buildFileStem, buildHeading, buildSentence, describePeriod } from './captions';
