@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/config/theme';
-import { createStyles } from '@/context/ThemeContext';
 import { formatStat } from '@/utils/formatStat';
 import type { TeamColours } from '@/utils/teamColours';
 
 import { Figure, Text } from '../ui';
+import { SplitBar } from './SplitBar';
 
 interface StatRowProps {
   /** The statistic's field name, which selects its format. */
@@ -30,7 +30,6 @@ export const StatRow = memo(function StatRow({
   rightColours,
 }: StatRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   const leftText = formatStat(name, left);
   const rightText = formatStat(name, right);
@@ -66,7 +65,6 @@ export const StatRow = memo(function StatRow({
 });
 
 function StatValue({ text, pillColours }: { text: string; pillColours?: TeamColours }): ReactElement {
-  const styles = useStyles();
   return (
     <View style={pillColours && [styles.pill, { backgroundColor: pillColours.fill }]}>
       <Figure size={17} colour={pillColours?.onFill}>
@@ -76,45 +74,11 @@ function StatValue({ text, pillColours }: { text: string; pillColours?: TeamColo
   );
 }
 
-interface SplitBarProps {
-  left: number;
-  right: number;
-  leftColour: string;
-  rightColour: string;
-  height?: number;
-}
-
-/** Two bars in proportion to their values, the shorter one dimmed. Negative values count as zero. */
-export function SplitBar({ left, right, leftColour, rightColour, height = 4 }: SplitBarProps): ReactElement {
-  const styles = useStyles();
-  const total = Math.max(left, 0) + Math.max(right, 0);
-  if (total === 0) return <View style={[styles.bar, styles.emptyBar, { height }]} />;
-  const leftShare = Math.max(left, 0) / total;
-  return (
-    <View style={[styles.bars, { height }]}>
-      <View
-        style={[styles.bar, left < right && styles.dim, { flex: leftShare, backgroundColor: leftColour }]}
-      />
-      <View
-        style={[
-          styles.bar,
-          right < left && styles.dim,
-          { flex: 1 - leftShare, backgroundColor: rightColour },
-        ]}
-      />
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   row: { gap: 5 },
   values: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   leftValue: { minWidth: 48, alignItems: 'flex-start' },
   rightValue: { minWidth: 48, alignItems: 'flex-end' },
   label: { flex: 1 },
   pill: { minWidth: 30, alignItems: 'center', paddingHorizontal: spacing.sm, borderRadius: radii.full },
-  bars: { flexDirection: 'row', gap: 3 },
-  bar: { borderRadius: radii.full },
-  emptyBar: { backgroundColor: colours.muted },
-  dim: { opacity: 0.45 },
-}));
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SplitBar } from '@/components/match/StatRow';
+import { SplitBar } from '@/components/match/SplitBar';
 import { Figure, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';

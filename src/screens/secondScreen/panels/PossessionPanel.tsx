@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { MatchData } from '@/hooks/useMatch';
 
 import { ChartCard } from './ChartCard';
-import { PanelColumns, TeamStatsCard } from './PanelParts';
+import { PanelColumns } from './PanelColumns';
+import { TeamStatsCard } from './TeamStatsCard';
 
 export function PossessionPanel({ data }: { data: MatchData }): ReactElement {
   const { t } = useTranslation();

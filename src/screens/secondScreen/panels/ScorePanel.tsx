@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Team } from '@/api/generated';
-import { listScorers } from '@/components/match/Scorers';
+import { listScorers } from '@/components/match/listScorers';
 import { TeamBadge } from '@/components/match/TeamBadge';
 import { Card } from '@/components/ui';
 import type { MatchData } from '@/hooks/useMatch';

@@ -18,7 +18,9 @@ import { FULL_MATCH_RANGE, isShot, selectEvents, type EventCategory } from '@/st
 
 import { useLayout } from '../layout';
 import { ScaledFigure } from '../ScaledText';
-import { FittedPitch, PanelColumns, TeamStatsCard } from './PanelParts';
+import { FittedPitch } from './FittedPitch';
+import { PanelColumns } from './PanelColumns';
+import { TeamStatsCard } from './TeamStatsCard';
 
 const SHOTS: EventCategory[] = ['shots'];
 

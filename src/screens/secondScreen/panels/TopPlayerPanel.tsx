@@ -12,7 +12,8 @@ import { formatInfluence } from '@/utils/formatStat';
 
 import { useLayout } from '../layout';
 import { ScaledFigure, ScaledText } from '../ScaledText';
-import { FittedPitch, PanelColumns } from './PanelParts';
+import { FittedPitch } from './FittedPitch';
+import { PanelColumns } from './PanelColumns';
 import { TopPlayerCard } from './TopPlayerCard';
 
 const RUNNER_UP_COUNT = 3;

@@ -1,12 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SplitBar } from '@/components/match/StatRow';
-import { getPitchAspectRatio, useProjection, type PitchProjection } from '@/components/pitch';
+import { SplitBar } from '@/components/match/SplitBar';
 import { Card } from '@/components/ui';
-import { pitchColours } from '@/config/theme';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { FULL_MATCH_RANGE } from '@/stats';
@@ -16,44 +13,6 @@ import { getMatchStats, type StatName } from '@/utils/teamStats';
 import { useLayout } from '../layout';
 import { ScaledFigure, ScaledText } from '../ScaledText';
 
-interface PanelColumnsProps {
-  main: ReactNode;
-  side: ReactNode;
-  /** The share of the room that `main` takes, from 0 to 1. */
-  mainShare?: number;
-}
-
-/** Two parts side by side in landscape, and stacked in portrait. */
-export function PanelColumns({ main, side, mainShare = 0.7 }: PanelColumnsProps): ReactElement {
-  const { scale, isPortrait } = useLayout();
-  const share = isPortrait ? mainShare - 0.12 : mainShare;
-  const gap = 20 * scale;
-  return (
-    <View style={[styles.fill, !isPortrait && styles.row, { gap }]}>
-      <View style={{ flex: share, gap }}>{main}</View>
-      <View style={{ flex: 1 - share, gap }}>{side}</View>
-    </View>
-  );
-}
-
-/** The largest whole pitch that fits the room left to it. */
-export function FittedPitch({
-  children,
-}: {
-  children: (projection: PitchProjection) => ReactNode;
-}): ReactElement {
-  const [size, handleLayout] = useLayoutSize();
-  const width = Math.min(size.width, size.height * getPitchAspectRatio('horizontal'));
-  const projection = useProjection({ view: 'horizontal', width });
-  return (
-    <View onLayout={handleLayout} style={[styles.fill, styles.grass]}>
-      <View style={[StyleSheet.absoluteFill, styles.centred]}>
-        {width > 0 && <View>{children(projection)}</View>}
-      </View>
-    </View>
-  );
-}
-
 /** Whole-match figures of both teams, large enough to read from across a room. */
 export function TeamStatsCard({ data, names }: { data: MatchData; names: StatName[] }): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +20,7 @@ export function TeamStatsCard({ data, names }: { data: MatchData; names: StatNam
   const colours = useMatchColours(data.match);
   const { home, away } = getMatchStats(data, FULL_MATCH_RANGE);
   return (
-    <Card isDivided style={styles.fill}>
+    <Card isDivided style={styles.card}>
       {names.map((name) => {
         const [left, right] = [home[name], away[name]].map((value) => formatStat(name, value));
         const label = t(`timeline.stats.${name}`);
@@ -76,7 +35,7 @@ export function TeamStatsCard({ data, names }: { data: MatchData; names: StatNam
             <ScaledText size={23} variant="bodyStrong" align="center">
               {label}
             </ScaledText>
-            <View style={[styles.row, styles.values]}>
+            <View style={styles.values}>
               <ScaledFigure size={68} colour={colours.home.tint}>
                 {left}
               </ScaledFigure>
@@ -99,10 +58,7 @@ export function TeamStatsCard({ data, names }: { data: MatchData; names: StatNam
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  grass: { backgroundColor: pitchColours.grass },
-  centred: { alignItems: 'center', justifyContent: 'center' },
+  card: { flex: 1 },
   stat: { flex: 1, justifyContent: 'center' },
-  values: { justifyContent: 'space-between' },
+  values: { flexDirection: 'row', justifyContent: 'space-between' },
 });
