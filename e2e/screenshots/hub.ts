@@ -10,6 +10,11 @@ async function openTimeline(page: Page, matchId: string): Promise<void> {
   await expect(page.getByRole('slider', { name: 'Period end' })).toBeVisible();
 }
 
+/** Matches the server's routes for `matchId`, and not the preview's page of the same path. */
+function getMatchUrlPattern(matchId: string): RegExp {
+  return new RegExp(`:${new URL(getStackUrls().server).port}/matches/${matchId}`);
+}
+
 const MATCH_IDS = [
   'showcase',
   'showcase-live',
@@ -68,10 +73,10 @@ scene('half-time', async ({ page, feed }) => {
 scene('stale', async ({ page, feed }) => {
   const match = await feed.createMatch({ status: 'live', minute: 62 });
   // The server marks a match stale after 30 minutes, so the scene sets `isStale` in its responses.
-  await page.routeWebSocket(/\/live/, () => {});
-  await page.route(new RegExp(`^${getStackUrls().server}/matches/${match.id}`), async (route) => {
+  await page.routeWebSocket(getMatchUrlPattern(match.id), () => {});
+  await page.route(getMatchUrlPattern(match.id), async (route) => {
     const response = await route.fetch();
-    const body = (await response.text()).replace('"isStale":false', '"isStale":true');
+    const body = (await response.text()).replace(/"isStale":\s*false/, '"isStale":true');
     await route.fulfill({ response, body });
   });
   await openTimeline(page, match.id);
@@ -79,7 +84,7 @@ scene('stale', async ({ page, feed }) => {
 });
 
 scene('loading', async ({ page }) => {
-  await page.route(new RegExp(`^${getStackUrls().server}/matches/showcase`), () => {});
+  await page.route(getMatchUrlPattern('showcase'), () => {});
   await page.goto('/matches/showcase');
   await expect(page.getByRole('progressbar').last()).toBeVisible();
 });

@@ -12,7 +12,9 @@ const ANIMATION_MS = 600;
  */
 export const scene = test.extend<{ capture: void }>({
   capture: [
-    async ({ page }, provide, testInfo) => {
+    // Depending on `feed` keeps the scene's matches in play until the picture is taken.
+    // eslint-disable-next-line @typescript-eslint/no-unused-vars
+    async ({ page, feed }, provide, testInfo) => {
       await provide();
       if (testInfo.status !== 'passed') return;
       await page.evaluate(() => document.fonts.ready);

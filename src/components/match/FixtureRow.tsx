@@ -17,6 +17,8 @@ import { Figure, Icon, Text, Touchable } from '../ui';
 import { MatchStatusLabel } from './MatchStatusLabel';
 import { TeamBadge } from './TeamBadge';
 
+const CENTRE_WIDTH = 76;
+
 /** Home and away on either side of the score or kick-off time. Tapping opens the match. */
 export const FixtureRow = memo(function FixtureRow({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
@@ -99,8 +101,8 @@ const useStyles = createStyles(({ colours }) => ({
   name: { flex: 1 },
   homeName: { marginLeft: spacing.xs, marginRight: 6 },
   awayName: { marginLeft: 6, marginRight: spacing.xs },
-  centre: { width: 76, alignItems: 'center' },
-  narrowCentre: { width: 'auto', minWidth: 60 },
+  centre: { width: CENTRE_WIDTH, alignItems: 'center' },
+  narrowCentre: { width: 'auto', minWidth: 60, maxWidth: CENTRE_WIDTH },
   struck: { textDecorationLine: 'line-through' },
   liveEdge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colours.primary },
   frozenEdge: { backgroundColor: colours.secondaryText },

@@ -9,6 +9,9 @@ import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** What a 320-point screen leaves between the back button and two actions. */
+const MIN_CENTRE_WIDTH = 180;
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -31,11 +34,11 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  // The left side matches the width of the actions, so that the title is centred on the screen.
+  // The left side matches the width of the actions, so that the title is centred where there is room.
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
-      <View style={{ width: actionsWidth }}>
+      <View style={[styles.back, { width: actionsWidth }]}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           size={24}
@@ -77,7 +80,8 @@ export function LargeTitle({ title }: { title: string }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  centre: { flex: 1, alignItems: 'center' },
+  back: { minWidth: MIN_TOUCH_SIZE, flexShrink: 1 },
+  centre: { flex: 1, minWidth: MIN_CENTRE_WIDTH, alignItems: 'center' },
   actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', justifyContent: 'flex-end' },
   largeTitle: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
 });

@@ -50,6 +50,7 @@ export function FilterSheet({
     <Sheet title={t('chalkboard.filters.title')} onClose={onClose}>
       <SectionHeading title={t('chalkboard.filters.outcome')} />
       <SegmentedControl
+        isProportional
         segments={[
           { value: 'any', label: t('chalkboard.filters.anyOutcome') },
           { value: 'success', label: t('pitch.filter.success') },

@@ -7,9 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { describeCount } from '@/components/pitch';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/config/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { selectEvents, type EventCategory, type MinuteRange } from '@/stats';
 import { joinDetails } from '@/utils/joinDetails';
-import { abbreviateName } from '@/utils/names';
+import { abbreviateName, getSurname } from '@/utils/names';
 
 import { SubjectBoard } from './SubjectBoard';
 import { SubjectEmblem } from './SubjectEmblem';
@@ -29,12 +30,13 @@ interface SideCardProps {
 export function SideCard({ subject, categories, range, hubMatchId, onChoose }: SideCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { match, analysis } = subject.data;
   const filter = buildFilter(subject, categories);
   const events = selectEvents(analysis, filter, range);
   const details = joinDetails(
     match.id === hubMatchId
-      ? [subject.player && abbreviateName(subject.team.shortName), t('compare.thisMatch')]
+      ? [subject.player && !isNarrow && abbreviateName(subject.team.shortName), t('compare.thisMatch')]
       : [
           t('compare.against', { team: abbreviateName(subject.opponent.shortName) }),
           format(match.kickoffUtc, 'd MMM yy'),
@@ -48,10 +50,10 @@ export function SideCard({ subject, categories, range, hubMatchId, onChoose }: S
         onPress={onChoose}
         style={styles.header}
       >
-        <SubjectEmblem subject={subject} size={28} />
+        <SubjectEmblem subject={subject} size={isNarrow ? 24 : 28} />
         <View style={styles.labels}>
           <Text variant="captionStrong" numberOfLines={1}>
-            {subject.name}
+            {isNarrow && subject.player ? getSurname(subject.name) : subject.name}
           </Text>
           <Text variant="small" tone="secondaryText" numberOfLines={1}>
             {details}

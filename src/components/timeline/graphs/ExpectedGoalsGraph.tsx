@@ -13,6 +13,7 @@ import type { GraphProps } from './types';
 
 const SIDES = ['home', 'away'] as const;
 const LABEL_SIZE = 13;
+const LABEL_WIDTH = 26;
 
 export function getTotal(steps: readonly ExpectedGoalsStep[]): number {
   return steps.at(-1)?.total ?? 0;
@@ -50,10 +51,15 @@ export function ExpectedGoalsGraph({
   const trailer = leader === 'home' ? 'away' : 'home';
   const leaderY = getY(getTotal(race[leader]));
   const trailerY = getY(getTotal(race[trailer]));
-  // The lower label goes above its line when there is room between the lines, and below it otherwise.
+  // The lower label goes above its line when there is room between the lines, and below both otherwise.
+  const labelRightX = Math.max(endX - 7 * scale, LABEL_WIDTH * scale);
+  const isLeftOfLabel = (step: ExpectedGoalsStep): boolean =>
+    getClockX(timeScale, step.event) < labelRightX - LABEL_WIDTH * scale;
+  const lowestLineY = Math.max(...SIDES.map((side) => getY(getTotal(race[side].filter(isLeftOfLabel)))));
+  const belowLinesY = lowestLineY + LABEL_SIZE * scale;
   const labelYs = {
     [leader]: leaderY - 4 * scale,
-    [trailer]: trailerY - leaderY > labelHeight ? trailerY - 4 * scale : trailerY + LABEL_SIZE * scale,
+    [trailer]: trailerY - leaderY > labelHeight ? trailerY - 4 * scale : belowLinesY,
   };
 
   return (
@@ -76,7 +82,7 @@ export function ExpectedGoalsGraph({
             <Path d={line} fill="none" stroke={tint} strokeWidth={2 * scale} strokeLinejoin="round" />
             <Path d={goalDots.join('')} fill={tint} stroke={colours.text} strokeWidth={1.25 * scale} />
             <SvgText
-              x={Math.max(endX - 7 * scale, 26 * scale)}
+              x={labelRightX}
               y={labelYs[side]}
               textAnchor="end"
               fontFamily={fonts.figure}

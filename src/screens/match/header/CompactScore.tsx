@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Match } from '@/api/generated';
 import { MatchStatusLabel } from '@/components/match/MatchStatusLabel';
 import { TeamBadge } from '@/components/match/TeamBadge';
+import { spacing } from '@/config/theme';
 import { useMatchColours } from '@/hooks/useMatchColours';
 
 import { Score } from './Score';
@@ -24,8 +25,8 @@ export function CompactScore({ match }: { match: Match }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // The score stays centred unless the status needs more than its half of the spare width.
   spacer: { flex: 1 },
-  status: { flex: 1, minWidth: 52, alignItems: 'flex-start' },
+  status: { flex: 1, minWidth: 44, alignItems: 'flex-start' },
 });

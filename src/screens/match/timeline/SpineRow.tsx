@@ -5,6 +5,7 @@ import { MinutePill } from '@/components/match/MinutePill';
 import { Figure, Text } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface SpineRowProps {
   isHome: boolean;
@@ -19,6 +20,7 @@ interface SpineRowProps {
 /** A row around a central line of pills: the home team's on the left, and the away team's on the right. */
 export function SpineRow({ isHome, pillLabel, icon, title, detail, score }: SpineRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isEmphasised = score !== undefined;
   const align = isHome ? 'right' : 'left';
   return (
@@ -26,12 +28,12 @@ export function SpineRow({ isHome, pillLabel, icon, title, detail, score }: Spin
       <View style={[styles.side, !isHome && styles.reversed]}>
         {isEmphasised && <Figure size={19}>{score}</Figure>}
       </View>
-      <View style={styles.spine}>
+      <View style={[styles.spine, isNarrow && styles.narrowSpine]}>
         <View style={styles.line} />
         <MinutePill label={pillLabel} isSelected={isEmphasised} />
         <View style={styles.line} />
       </View>
-      <View style={[styles.side, isHome && styles.reversed]}>
+      <View style={[styles.side, isNarrow && styles.narrowSide, isHome && styles.reversed]}>
         {icon}
         <View style={styles.labels}>
           <Text variant={isEmphasised ? 'captionStrong' : 'captionMedium'} align={align} numberOfLines={2}>
@@ -51,6 +53,8 @@ const useStyles = createStyles(({ colours }) => ({
   reversed: { flexDirection: 'row-reverse' },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
   spine: { minWidth: 56, alignItems: 'center' },
+  narrowSide: { gap: spacing.xs },
+  narrowSpine: { minWidth: 46 },
   line: { flex: 1, width: 2, backgroundColor: colours.muted },
   labels: { flex: 1 },
 }));

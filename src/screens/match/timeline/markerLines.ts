@@ -29,7 +29,9 @@ export function getMarkerLines(
   if (kind === 'substitution' && event.relatedPlayerId !== null) {
     return {
       title: findPlayerName(data, event.relatedPlayerId),
-      detail: i18n.t('timeline.marker.onFor', { player }),
+      detail: i18n.t('timeline.marker.onFor', {
+        player: findShortName(data.playersById, event.playerId) ?? player,
+      }),
     };
   }
   return { title: player, detail: i18n.t(`timeline.kind.${kind}`) };

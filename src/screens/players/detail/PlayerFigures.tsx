@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { UnlockCard } from '@/components/access/UnlockCard';
+import { LockedState } from '@/components/access/LockedState';
 import { InfluenceBreakdown } from '@/components/match/InfluenceBreakdown';
 import { HeatGridBoard, PitchFrame } from '@/components/pitch';
 import { Card, CardHeading, Columns, InfoButton, ScreenScrollView } from '@/components/ui';
@@ -28,7 +28,7 @@ export function PlayerFigures({ figures, onPressCell }: PlayerFiguresProps): Rea
   if (!isUnlocked) {
     return (
       <ScreenScrollView>
-        <Columns left={counts} right={<UnlockCard feature="playerAnalysis" />} />
+        <Columns left={counts} right={<LockedState feature="playerAnalysis" />} />
       </ScreenScrollView>
     );
   }
