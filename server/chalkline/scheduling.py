@@ -27,21 +27,28 @@ class Scheduler:
         return task
 
     async def repeat_job(self, job: Callable[[], Coroutine[Any, Any, object]], interval_seconds: float) -> None:
-        """Run `job` now and `interval_seconds` after each run. An exception is logged and the repetition continues."""
+        """Start `job` now and every `interval_seconds`, unless it is still running. An exception is logged."""
+        current_run: asyncio.Task[None] | None = None
 
-        def log_failure(error: Exception) -> None:
-            logger.error("Repeated job %s failed", job.__qualname__, exc_info=error)
-
-        @repeat_every(seconds=interval_seconds, on_exception=log_failure)
         async def run_job() -> None:
+            try:
+                await job()
+            except Exception:
+                logger.exception("Repeated job %s failed", job.__qualname__)
+
+        # repeat_every sleeps after its function returns, so awaiting the job there would lengthen the interval.
+        @repeat_every(seconds=interval_seconds)
+        async def start_run() -> None:
+            nonlocal current_run
             if self._is_stopped:
                 raise asyncio.CancelledError
             # repeat_every does not return its task, so the task registers itself for stop().
             if task := asyncio.current_task():
                 self._repetitions.add(task)
-            await asyncio.shield(self.start_task(job()))
+            if current_run is None or current_run.done():
+                current_run = self.start_task(run_job())
 
-        await run_job()
+        await start_run()
 
     async def stop(self) -> None:
         """Let running tasks finish briefly first, because cancelling a query leaves its connection unusable."""
