@@ -2,7 +2,7 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import replace
 from datetime import timedelta
@@ -35,6 +35,8 @@ MAX_TRACKED_MATCH_COUNT = 1000
 MAX_TRACKED_FIXTURE_COUNT = 20_000
 # A fixture that equals the last stored one is skipped for this long, then compared with the database again.
 STORED_FIXTURE_LIFETIME_SECONDS = 300
+# Polls that bring no change write their time at most this often, because each write holds the ingest lock.
+IDLE_POLL_RECORD_INTERVAL = timedelta(seconds=5)
 
 
 class FeedSynchronizer:
@@ -58,6 +60,7 @@ class FeedSynchronizer:
             MAX_TRACKED_MATCH_COUNT, settings.feed_possession_interval_seconds
         )
         self._stored_deliveries: LRUCache[str, MatchDelivery] = LRUCache(MAX_TRACKED_MATCH_COUNT)
+        self._stored_possession: LRUCache[str, Sequence[PossessionRecord]] = LRUCache(MAX_TRACKED_MATCH_COUNT)
         self._stored_competitions: dict[str, tuple[CompetitionRecord, int, list[TeamRecord]]] = {}
         self._stored_fixtures: TTLCache[str, MatchRecord] = TTLCache(
             MAX_TRACKED_FIXTURE_COUNT, STORED_FIXTURE_LIFETIME_SECONDS
@@ -125,8 +128,9 @@ class FeedSynchronizer:
         return True
 
     async def _sync_match(self, match_id: str) -> None:
+        columns = select(MatchRow.last_event_seq, MatchRow.is_sync_due, MatchRow.feed_synced_at)
         async with self._session_factory() as session:
-            after_seq = (await session.exec(select(MatchRow.last_event_seq).where(MatchRow.id == match_id))).one()
+            after_seq, is_sync_due, synced_at = (await session.exec(columns.where(MatchRow.id == match_id))).one()
         delivery = await self._fetch_delivery(match_id, after_seq)
 
         record = delivery.record
@@ -147,7 +151,7 @@ class FeedSynchronizer:
         is_complete = not (is_finished and missing_part)
         if is_finished or delivery != self._stored_deliveries.get(match_id):
             await self._store_delivery(match_id, delivery, is_complete)
-        else:
+        elif is_sync_due or synced_at is None or get_current_time() - synced_at >= IDLE_POLL_RECORD_INTERVAL:
             await self._record_idle_poll(match_id)
         if not is_complete:
             raise FeedError(f"the feed has not delivered {missing_part}")
@@ -166,12 +170,14 @@ class FeedSynchronizer:
 
     async def _sync_possession(self, match_id: str) -> None:
         """Runs beside the polls of a match in play, so that a slow response delays no event."""
-        if possession := await self._fetch_possession(match_id):
+        possession = await self._fetch_possession(match_id)
+        if possession and possession != self._stored_possession.get(match_id):
             async with self._open_transaction() as (session, revision):
                 match = await session.get_one(MatchRow, match_id)
                 # The poll that finished the match has stored later samples.
                 if match.status != MatchStatus.FINISHED:
                     await apply_delivery(session, match, MatchDelivery(possession=possession), revision)
+            self._stored_possession[match_id] = possession
 
     async def _fetch_delivery(self, match_id: str, after_seq: int) -> MatchDelivery:
         """Fetch the events and then the match, again if the match is ahead, so that a score arrives with its goal."""
@@ -211,7 +217,10 @@ class FeedSynchronizer:
         if record and record.status != MatchStatus.FINISHED:
             # What the next poll delivers when nothing has happened.
             self._stored_deliveries[match_id] = replace(delivery, events=[], possession=())
+            if delivery.possession:
+                self._stored_possession[match_id] = delivery.possession
         else:
             self._stored_deliveries.pop(match_id, None)
+            self._stored_possession.pop(match_id, None)
         # The next fixture list is compared with the new signature, even if the list is unchanged.
         self._stored_fixtures.pop(match_id, None)

@@ -1,6 +1,7 @@
 """Possession of a match in play, which is fetched beside its events."""
 
 import threading
+from functools import partial
 
 import pytest
 
@@ -40,3 +41,14 @@ async def test_goal_does_not_wait_for_a_possession_response(feed, match, sync_fe
 
     assert (await get_update(client))["match"]["homeScore"] == 1
     assert "TimeoutError" not in caplog.text
+
+
+async def test_revised_sample_replaces_the_stored_one(match, sync_feed, client):
+    async def has_home_share(expected):
+        return [sample["homeShare"] for sample in await get_json(client, "/matches/m1/possession")] == [expected]
+
+    for home_share in (0.6, 0.7, 0.6):
+        match.possession = [{"minute": 1, "homeShare": home_share}]
+        await sync_feed()
+
+        await wait_until(partial(has_home_share, home_share))

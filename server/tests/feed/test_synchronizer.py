@@ -1,6 +1,7 @@
 import pytest
 
 from chalkline.clock import get_current_time
+from chalkline.feed.synchronizer import IDLE_POLL_RECORD_INTERVAL
 from chalkline.matches.models import MatchRow, RevisionCounterRow
 from tests.harness.builders import build_player
 from tests.harness.fake_feed import PAGE_SIZE, Fault
@@ -200,9 +201,10 @@ async def test_unchanged_feed_starts_no_ingest(feed, sync_feed, session_factory)
     assert await load_revision() == revision
 
 
-async def test_idle_poll_records_its_time(feed, sync_feed, session_factory):
+async def test_idle_poll_records_its_time(feed, sync_feed, session_factory, advance_clock):
     feed.add_match()
     await sync_feed()
+    advance_clock(seconds=IDLE_POLL_RECORD_INTERVAL.seconds)
     polled_after = get_current_time()
 
     await sync_feed()
