@@ -1,3 +1,4 @@
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
@@ -34,6 +35,8 @@ from chalkline.schema_version import check_schema_version
 from chalkline.support.router import router as support_router
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+# A full collection pauses a worker with 2,000 sockets for about half a second. Python 3.11's threshold is 700.
+GC_ALLOCATION_THRESHOLD = 10_000
 JOB_TABLES: dict[TaskName, type[JobRow]] = {TaskName.DELIVER_FEEDBACK: FeedbackRow, TaskName.RUN_IMPORT: ImportRow}
 
 
@@ -102,5 +105,6 @@ def create_app(settings: Settings) -> FastAPI:
     return app
 
 
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
 app = create_app(load_settings())
