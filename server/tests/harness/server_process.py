@@ -1,4 +1,4 @@
-"""Runs an ASGI application in a Uvicorn process on a loopback port."""
+"""Runs an ASGI application in a Uvicorn process on a loopback port, and the Celery worker."""
 
 import os
 import socket
@@ -50,6 +50,17 @@ def run_server_process(environment, application="chalkline.main:app"):
         server = ServerProcess(process, port)
         wait_until_listening(server)
         yield server
+    finally:
+        process.kill()
+        process.wait()
+
+
+@contextmanager
+def run_worker_process(environment):
+    command = [sys.executable, "-m", "celery", "--quiet", "--app=chalkline.worker", "worker", "--pool=solo"]
+    process = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment})
+    try:
+        yield
     finally:
         process.kill()
         process.wait()

@@ -1,14 +1,12 @@
 """Runs the Celery worker as a process of its own."""
 
-import os
 import subprocess
 import sys
-from contextlib import contextmanager
 
 import pytest
 
 from tests.harness.jobs import build_feedback
-from tests.harness.server_process import SERVER_DIRECTORY
+from tests.harness.server_process import SERVER_DIRECTORY, run_worker_process
 from tests.harness.viewers import get_json, get_update, wait_until
 from tests.imports.opta_files import GOAL, Action, build_opta_files
 
@@ -22,17 +20,9 @@ def settings(settings):
     return settings.model_copy(update={"job_retry_seconds": 0.5})
 
 
-@contextmanager
-def run_worker_process(settings):
+def build_environment(settings):
     fields = settings.model_dump(exclude_defaults=True, exclude_none=True)
-    environment = {**os.environ, **{name.upper(): str(value) for name, value in fields.items()}}
-    command = [sys.executable, "-m", "celery", "--quiet", "--app=chalkline.worker", "worker", "--pool=solo"]
-    process = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment)
-    try:
-        yield
-    finally:
-        process.kill()
-        process.wait()
+    return {name.upper(): str(value) for name, value in fields.items()}
 
 
 async def wait_for_first_job(operator_client, path):
@@ -45,7 +35,7 @@ async def wait_for_first_job(operator_client, path):
 async def test_worker_imports_an_upload(operator_client, settings):
     await operator_client.post("/imports", data={"format": "opta"}, files=build_opta_files([Action(GOAL)]))
 
-    with run_worker_process(settings):
+    with run_worker_process(build_environment(settings)):
         await wait_for_first_job(operator_client, "/imports")
 
     assert (await get_update(operator_client, "opta-7001"))["match"]["homeScore"] == 1
@@ -55,11 +45,11 @@ async def test_feedback_is_mailed_once_after_its_worker_is_killed(operator_clien
     settings.job_lease_seconds = 6
     smtp.is_stalling = True
     await operator_client.post("/feedback", json=build_feedback())
-    with run_worker_process(settings):
+    with run_worker_process(build_environment(settings)):
         await wait_until(lambda: smtp.stalled_count, WORKER_TIMEOUT_SECONDS)
 
     smtp.is_stalling = False
-    with run_worker_process(settings):
+    with run_worker_process(build_environment(settings)):
         await wait_for_first_job(operator_client, "/feedback")
 
     assert len(smtp.mails) == 1
