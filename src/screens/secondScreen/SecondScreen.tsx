@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -19,9 +20,12 @@ import { usePanelCycle } from './usePanelCycle';
 
 export function SecondScreen({ route }: RootScreenProps<'SecondScreen'>): ReactElement {
   const { isUnlocked } = useAccess('secondScreen');
+  // A tapped alert or a link can open another screen over this one.
+  const isFocused = useIsFocused();
   const content = (
     <AccessGate feature="secondScreen">
-      <MatchDisplay matchId={route.params.matchId} />
+      {isFocused && <KeepAwake />}
+      <MatchDisplay matchId={route.params.matchId} isFocused={isFocused} />
     </AccessGate>
   );
   return <Screen>{isUnlocked ? content : <WithHeader>{content}</WithHeader>}</Screen>;
@@ -37,18 +41,22 @@ function WithHeader({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function MatchDisplay({ matchId }: { matchId: string }): ReactElement {
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function MatchDisplay({ matchId, isFocused }: { matchId: string; isFocused: boolean }): ReactElement {
   const { t } = useTranslation();
   const query = useMatch(matchId);
   // The cycle outlives the data, which is absent for a moment when the TV delay is raised.
   const cycle = usePanelCycle();
   const hint = getHint(useWindowDimensions(), useLandscapeLock().isLockRefused);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (query.data && hasStarted(query.data.match)) {
     return (
       <>
-        <StatusBar hidden />
+        {isFocused && <StatusBar hidden />}
         <Display data={query.data} updatedAt={query.dataUpdatedAt} cycle={cycle} hint={hint} />
       </>
     );
