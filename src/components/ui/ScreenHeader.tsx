@@ -50,9 +50,11 @@ export function ScreenHeader({
       <View style={styles.centre}>
         {children ?? (
           <>
-            <Text role="heading" variant="subheading" numberOfLines={1}>
-              {title}
-            </Text>
+            {title !== undefined && (
+              <Text role="heading" variant="subheading" numberOfLines={1}>
+                {title}
+              </Text>
+            )}
             {subtitle !== undefined && (
               <Text variant="small" tone="tintedText" numberOfLines={1}>
                 {subtitle}

@@ -12,6 +12,7 @@ export { InfoButton } from './InfoButton';
 export { ListRow, OptionRow, SwitchRow } from './ListRow';
 export { LiveDot } from './LiveDot';
 export { Logo, LogoMark } from './Logo';
+export { PickerButton } from './PickerButton';
 export { QueryState, type QueryResult } from './QueryState';
 export { Screen, ScreenFooter, ScreenScrollView } from './Screen';
 export { LargeTitle, ScreenHeader } from './ScreenHeader';

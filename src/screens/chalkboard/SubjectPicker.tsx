@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlayerDisc } from '@/components/match/PlayerDisc';
 import { TeamBadge } from '@/components/match/TeamBadge';
-import { Icon, SegmentedControl, Text, Touchable } from '@/components/ui';
-import { radii, spacing } from '@/config/theme';
-import { createStyles } from '@/context/ThemeContext';
+import { Icon, PickerButton, SegmentedControl } from '@/components/ui';
+import { spacing } from '@/config/theme';
 import { useAccess } from '@/hooks/useAccess';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { abbreviateName } from '@/utils/names';
 import { findPlayer } from '@/utils/players';
@@ -20,9 +18,7 @@ import type { FilterProps } from './types';
 /** Chooses the team, and then the whole team or one of its players. */
 export function SubjectPicker({ data, filter, onFilterChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isUnlocked, requireAccess } = useAccess('chalkboards');
-  const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { getByTeamId } = useMatchColours(data.match);
   const player = findPlayer(data.playersById, filter.playerId);
@@ -51,22 +47,19 @@ export function SubjectPicker({ data, filter, onFilterChange }: FilterProps): Re
         onChange={handleTeamChange}
         style={styles.teams}
       />
-      <Touchable
+      <PickerButton
         label={t('chalkboard.pickPlayer', { name })}
-        hitSlop={2}
+        value={name}
+        leading={
+          player ? (
+            <PlayerDisc shirtNumber={player.shirtNumber} colours={getByTeamId(player.teamId)} size={26} />
+          ) : (
+            <Icon name="people" size={18} tone="secondaryText" />
+          )
+        }
+        isLocked={!isUnlocked}
         onPress={() => requireAccess(() => setIsSheetOpen(true))}
-        style={styles.player}
-      >
-        {player ? (
-          <PlayerDisc shirtNumber={player.shirtNumber} colours={getByTeamId(player.teamId)} size={26} />
-        ) : (
-          <Icon name="people" size={18} tone="secondaryText" />
-        )}
-        <Text variant={isNarrow ? 'captionStrong' : 'bodyStrong'} numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-        <Icon name={isUnlocked ? 'chevron-down' : 'lock-closed'} size={15} tone="secondaryText" />
-      </Touchable>
+      />
       {isSheetOpen && isUnlocked && (
         <PlayerSheet
           data={data}
@@ -79,19 +72,7 @@ export function SubjectPicker({ data, filter, onFilterChange }: FilterProps): Re
   );
 }
 
-const useStyles = createStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   teams: { width: '43%' },
-  player: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.surface,
-  },
-  name: { flex: 1 },
-}));
+});

@@ -2,9 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_SHAPES, MarkGlyph } from '@/components/pitch';
-import { Icon, OptionRow, Sheet, Text, Touchable } from '@/components/ui';
-import { radii, spacing } from '@/config/theme';
-import { createStyles } from '@/context/ThemeContext';
+import { OptionRow, PickerButton, Sheet } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { EVENT_CATEGORIES, type EventCategory } from '@/stats';
 
@@ -20,7 +18,6 @@ interface CategoryPickerProps {
 /** Chooses one or more event types. */
 export function CategoryPicker({ categories, onChange }: CategoryPickerProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const description = describeCategories(categories);
 
@@ -33,18 +30,12 @@ export function CategoryPicker({ categories, onChange }: CategoryPickerProps): R
 
   return (
     <>
-      <Touchable
+      <PickerButton
         label={`${t('compare.eventTypes')}: ${description}`}
-        hitSlop={2}
+        value={description}
+        leading={<MarkGlyph shape={CATEGORY_SHAPES[categories[0] ?? 'passes']} outcome="success" />}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
-      >
-        <MarkGlyph shape={CATEGORY_SHAPES[categories[0] ?? 'passes']} outcome="success" />
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.label}>
-          {description}
-        </Text>
-        <Icon name="chevron-down" size={15} tone="secondaryText" />
-      </Touchable>
+      />
       {isOpen && (
         <Sheet title={t('compare.eventTypes')} isFlush onClose={() => setIsOpen(false)}>
           {EVENT_CATEGORIES.map((category) => (
@@ -61,18 +52,3 @@ export function CategoryPicker({ categories, onChange }: CategoryPickerProps): R
     </>
   );
 }
-
-const useStyles = createStyles(({ colours }) => ({
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.ms,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.surface,
-  },
-  label: { flex: 1 },
-}));

@@ -31,9 +31,7 @@ export function MatchScreen({ route, navigation }: RootScreenProps<'Match'>): Re
   const isUnknownMatch = isAxiosError(error) && error.response?.status === NOT_FOUND_STATUS;
   return (
     <Screen>
-      <ScreenHeader>
-        <></>
-      </ScreenHeader>
+      <ScreenHeader />
       {isUnknownMatch ? (
         <EmptyState
           icon="search-outline"

@@ -34,9 +34,7 @@ export function PlayerDetailScreen({ route, navigation }: RootScreenProps<'Playe
   }
   return (
     <Screen>
-      <ScreenHeader>
-        <></>
-      </ScreenHeader>
+      <ScreenHeader />
       <QueryState query={query} skeleton={skeleton}>
         {() => (
           <EmptyState
