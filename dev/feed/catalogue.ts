@@ -81,7 +81,7 @@ export const MERIDIAN_CUP: CatalogueCompetition = {
 };
 
 /** Its teams have the names and colours that are hardest to lay out. */
-export const INVITATIONAL: CatalogueCompetition = {
+const INVITATIONAL: CatalogueCompetition = {
   competition: buildCompetition('invitational', 'Intercontinental Champions Invitational', 'International'),
   teams: buildTeams([
     [
@@ -97,7 +97,7 @@ export const INVITATIONAL: CatalogueCompetition = {
   ]),
 };
 
-export const CATALOGUE = [ALBION_LEAGUE, COSTA_LEAGUE, MERIDIAN_CUP, FJORD_LEAGUE, INVITATIONAL];
+const CATALOGUE = [ALBION_LEAGUE, COSTA_LEAGUE, MERIDIAN_CUP, FJORD_LEAGUE, INVITATIONAL];
 
 export function getTeam(teamId: string): CatalogueTeam {
   const team = CATALOGUE.flatMap(({ teams }) => teams).find(({ id }) => id === teamId);

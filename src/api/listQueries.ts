@@ -21,7 +21,7 @@ import {
 } from './generated';
 import { readMatchSummary } from './matchQuery';
 
-export const LIST_POLL_INTERVAL_MS = 30_000;
+const LIST_POLL_INTERVAL_MS = 30_000;
 const SCORES_STALE_MS = 5_000;
 const CALENDAR_STALE_MS = 5 * 60_000;
 const MAX_IDS_PER_REQUEST = 100;

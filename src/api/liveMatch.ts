@@ -14,7 +14,7 @@ import { matchQueryOptions, writeMatchSnapshot } from './matchQuery';
 import { hasOutdatedLineups, mergeUpdate, type MatchRecord } from './matchRecord';
 import { openMatchSocket } from './matchSocket';
 
-export const MATCH_POLL_INTERVAL_MS = 10_000;
+const MATCH_POLL_INTERVAL_MS = 10_000;
 const SAVE_INTERVAL_MS = 15_000;
 
 const isFullyStored = (record: MatchRecord | undefined): boolean =>

@@ -10,7 +10,7 @@ import { searchMatches, type MatchDetail, type MatchSearchResult } from './gener
 const MAX_RESULT_COUNT = 30;
 
 /** The offline counterpart of the server's search, over the matches stored on the device. */
-export function searchStoredMatches(details: MatchDetail[], searchText: string): MatchSearchResult[] {
+function searchStoredMatches(details: MatchDetail[], searchText: string): MatchSearchResult[] {
   const foldedText = foldText(searchText.trim());
   const hasName = ({ name }: { name: string }): boolean => foldText(name).includes(foldedText);
   return details

@@ -20,36 +20,24 @@ export type MainTabParamList = {
 
 export type HubTabParamList = {
   Timeline: undefined;
-
   Chalkboard: { filter?: EventFilter } | undefined;
-
   /** `playerId` is the player to compare with another. */
   Compare: { playerId: string } | undefined;
-
   Players: undefined;
-
   /** `goalId` is the id of the goal event whose build-up plays. */
   BuildUps: { goalId?: string } | undefined;
 };
 
 export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
-
   /** Pre-Match before kick-off, and the Match Hub after it. */
   Match: { matchId: string } & Partial<NavigatorScreenParams<HubTabParamList>>;
-
   PlayerDetail: { matchId: string; playerId: string };
-
   PitchZoom: { matchId: string; filter: EventFilter; range: MinuteRange; selectedEventId?: string };
-
   SavedComparison: { comparisonId: string };
-
   SecondScreen: { matchId: string };
-
   Share: { subject: ShareSubject };
-
   Subscribe: { feature: PaidFeature } | undefined;
-
   Feedback: undefined;
 };
 

@@ -16,7 +16,7 @@ export interface RankedPlayer {
   figures: Figures;
 }
 
-export const EMPTY_FIGURES: Figures = createFigures();
+const EMPTY_FIGURES: Figures = createFigures();
 
 /** One team's figures by player id. Events without a player are under null. */
 type FiguresByPlayer = Map<string | null, Figures>;

@@ -13,7 +13,7 @@ export interface EventLog {
 
 export const EMPTY_EVENT_LOG: EventLog = { versionsById: new Map(), events: [] };
 
-export function compareMatchOrder(first: MatchEvent, second: MatchEvent): number {
+function compareMatchOrder(first: MatchEvent, second: MatchEvent): number {
   return (
     first.period - second.period ||
     first.minute - second.minute ||

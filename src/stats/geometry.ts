@@ -17,7 +17,7 @@ export function getEndPoint({ endX, endY }: PitchSegment): PitchPoint | null {
   return endX == null || endY == null ? null : { x: endX, y: endY };
 }
 
-export function getDistanceMetres(from: PitchPoint, to: PitchPoint): number {
+function getDistanceMetres(from: PitchPoint, to: PitchPoint): number {
   return Math.hypot((to.x - from.x) * METRES_PER_X_UNIT, (to.y - from.y) * METRES_PER_Y_UNIT);
 }
 

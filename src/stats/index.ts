@@ -7,7 +7,7 @@ export * from './eventKinds';
 export * from './eventLog';
 export * from './expectedGoals';
 export * from './expectedGoalsRace';
-export { COUNT_FIELDS, getPercentage, type Counts, type Figures } from './figures';
+export { getPercentage, type Counts, type Figures } from './figures';
 export * from './geometry';
 export * from './influence';
 export * from './lineups';

@@ -1,7 +1,7 @@
 import { METRES_PER_X_UNIT, METRES_PER_Y_UNIT, type PitchPoint } from './geometry';
 
 export const GRID_COLUMN_COUNT = 6;
-export const GRID_ROW_COUNT = 4;
+const GRID_ROW_COUNT = 4;
 export const GRID_CELL_COUNT = GRID_COLUMN_COUNT * GRID_ROW_COUNT;
 
 /** The final third is x > 66. */

@@ -13,7 +13,6 @@ export interface RecordStoreOptions<UserRecord> {
 
 export interface RecordStore<UserRecord> {
   name: string;
-  getId: (record: UserRecord) => string;
   /** Leaves out any record that is unreadable or of a later format, and keeps it in storage. */
   list(): Promise<UserRecord[]>;
   /** Creates or replaces a record. Rejects when it is invalid or cannot be written. */
@@ -47,7 +46,7 @@ export function createRecordStore<UserRecord>({
 
   return {
     name,
-    getId,
+
     async list() {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
       return keys.length === 0 ? [] : (await AsyncStorage.multiGet(keys)).flatMap(parseRow);

@@ -2,7 +2,7 @@ import { getRegulationPeriod } from '../periods';
 import type { Score, Side } from '../records';
 import type { Random } from './Random';
 
-export const GOAL_INCIDENT_TYPES = ['goal', 'own_goal', 'penalty_goal'] as const;
+const GOAL_INCIDENT_TYPES = ['goal', 'own_goal', 'penalty_goal'] as const;
 export const ATTACK_INCIDENT_TYPES = [...GOAL_INCIDENT_TYPES, 'missed_penalty'] as const;
 export const INCIDENT_TYPES = [...ATTACK_INCIDENT_TYPES, 'red_card', 'substitution'] as const;
 

@@ -2,7 +2,7 @@ import { METRES_PER_X_UNIT, METRES_PER_Y_UNIT, type PitchBounds, type PitchPoint
 
 export const PITCH_LENGTH_METRES = 105;
 export const PITCH_WIDTH_METRES = 68;
-export const DEFAULT_DEPTH_METRES = 42;
+const DEFAULT_DEPTH_METRES = 42;
 const MAX_DEPTH_METRES = 108.5;
 /** The width of a full-width pitch on a phone, at which `markScale` is 1. */
 const REFERENCE_WIDTH = 356;

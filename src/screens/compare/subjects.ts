@@ -31,7 +31,7 @@ export function buildFilter({ team, playerId }: Subject, categories: EventCatego
 }
 
 /** The most influential player of a team, or its first listed one before anyone has acted. */
-export function findTopPlayer({ analysis, players }: MatchData, teamId: string): Player | undefined {
+function findTopPlayer({ analysis, players }: MatchData, teamId: string): Player | undefined {
   const teamPlayers = players.filter((player) => player.teamId === teamId);
   return rankPlayers(aggregateRange(analysis, FULL_MATCH_RANGE), teamPlayers)[0]?.player ?? teamPlayers[0];
 }

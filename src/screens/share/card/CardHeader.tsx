@@ -11,7 +11,7 @@ import { CardText } from './CardText';
 import { useCardUnit } from './cardUnit';
 import { fitTextSize } from './fitTextSize';
 
-export const HEADER_HEIGHT = 48;
+const HEADER_HEIGHT = 48;
 const EMBLEM_SIZE = 38;
 const EMBLEM_GAP = 10;
 
