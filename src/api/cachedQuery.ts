@@ -46,7 +46,7 @@ export function createSnapshot<Data>(data: Data, receivedAt: number, delaySecond
 }
 
 /** Returns how long `snapshot` must stay hidden to be no newer than the TV delay allows. */
-export function getHoldBackMs(snapshot: Snapshot<unknown>, delaySeconds: number): number {
+export function getRemainingDelayMs(snapshot: Snapshot<unknown>, delaySeconds: number): number {
   return delaySeconds === 0 ? 0 : Math.max(0, snapshot.asOf + delaySeconds * 1000 - Date.now());
 }
 
@@ -65,9 +65,9 @@ function restoreSnapshot<Data>(
     if (client.getQueryData(queryKey) !== undefined) return;
     client.setQueryData(queryKey, snapshot.data, { updatedAt: snapshot.receivedAt });
   };
-  const holdBackMs = getHoldBackMs(snapshot, delaySeconds);
-  if (holdBackMs === 0) showSnapshot();
-  else setTimeout(showSnapshot, holdBackMs);
+  const remainingDelayMs = getRemainingDelayMs(snapshot, delaySeconds);
+  if (remainingDelayMs === 0) showSnapshot();
+  else setTimeout(showSnapshot, remainingDelayMs);
 }
 
 /**

@@ -4,7 +4,7 @@ import { buildEvent, buildMatch, buildPlayer, MATCH_ID } from '@/testing/builder
 import { FakeServer } from '@/testing/fakeServer';
 import { advanceTime, closeMatches, openMatch } from '@/testing/liveMatchHarness';
 
-import { holdMatchLive } from './liveMatch';
+import { subscribeToMatch } from './liveMatch';
 import { SILENCE_TIMEOUT_MS } from './matchSocket';
 
 const liveMatch = buildMatch({ status: 'live', period: 1, minute: 20 });
@@ -31,14 +31,14 @@ describe('over the socket', () => {
 
   it('shares one socket between holders, until the last one leaves', async () => {
     const app = await openMatch();
-    const release = holdMatchLive(app.client, app.source, MATCH_ID);
+    const release = subscribeToMatch(app.client, app.source, MATCH_ID);
     await app.close();
     expect(server.openSockets).toHaveLength(1);
     release();
     expect([server.sockets.length, server.openSockets.length]).toEqual([1, 0]);
   });
 
-  it('closes a socket that opens after its last holder left', async () => {
+  it('closes a socket that opens after its last subscriber left', async () => {
     const app = await openMatch();
     await app.close();
     server.sockets[0]?.completeHandshake();

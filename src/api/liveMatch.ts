@@ -22,7 +22,7 @@ const isFullyStored = (record: MatchRecord | undefined): boolean =>
 
 /** Keeps the query of one match current: over a socket, and by polling while no socket delivers. */
 class LiveMatch {
-  holderCount = 0;
+  subscriberCount = 0;
   private readonly observer: QueryObserver<MatchRecord>;
   private readonly options: QueryObserverOptions<MatchRecord>;
   private readonly unsubscribers: (() => void)[];
@@ -135,18 +135,18 @@ class LiveMatch {
 
 const liveMatchesByClient = new WeakMap<QueryClient, Map<string, LiveMatch>>();
 
-/** Keeps a match current until the returned function is called. All holders share one socket. */
-export function holdMatchLive(client: QueryClient, source: DataSource, matchId: string): () => void {
+/** Keeps a match current until the returned function is called. All subscribers share one socket. */
+export function subscribeToMatch(client: QueryClient, source: DataSource, matchId: string): () => void {
   const liveMatches = liveMatchesByClient.get(client) ?? new Map<string, LiveMatch>();
   liveMatchesByClient.set(client, liveMatches);
   const key = hashKey([matchId, source.delaySeconds]);
   const liveMatch = liveMatches.get(key) ?? new LiveMatch(client, source, matchId);
   liveMatches.set(key, liveMatch);
-  liveMatch.holderCount += 1;
+  liveMatch.subscriberCount += 1;
 
   return () => {
-    liveMatch.holderCount -= 1;
-    if (liveMatch.holderCount > 0) return;
+    liveMatch.subscriberCount -= 1;
+    if (liveMatch.subscriberCount > 0) return;
     liveMatches.delete(key);
     liveMatch.stop();
   };

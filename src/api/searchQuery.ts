@@ -3,7 +3,7 @@ import { onlineManager, type UseQueryOptions } from '@tanstack/react-query';
 import { foldText } from '@/utils/foldText';
 import { hasFullCoverage, hasStarted } from '@/utils/matchStatus';
 
-import { getHoldBackMs, SERVER_QUERY_KEY, type DataSource, type Snapshot } from './cachedQuery';
+import { getRemainingDelayMs, SERVER_QUERY_KEY, type DataSource, type Snapshot } from './cachedQuery';
 import { sendRequest } from './connection';
 import { searchMatches, type MatchDetail, type MatchSearchResult } from './generated';
 
@@ -41,7 +41,9 @@ export function searchQueryOptions(
         networkMode: 'always',
         staleTime: 10_000,
       });
-      const visibleSummaries = summaries.filter((summary) => getHoldBackMs(summary, delaySeconds) === 0);
+      const visibleSummaries = summaries.filter(
+        (summary) => getRemainingDelayMs(summary, delaySeconds) === 0,
+      );
       return searchStoredMatches(
         visibleSummaries.map((summary) => summary.data),
         searchText,

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useEffect } from 'react';
 
 import { keepDelayedData } from '@/api/cachedQuery';
-import { holdMatchLive } from '@/api/liveMatch';
+import { subscribeToMatch } from '@/api/liveMatch';
 import { selectMatchData, type MatchData } from '@/api/matchData';
 import { matchQueryOptions } from '@/api/matchQuery';
 
@@ -27,7 +27,7 @@ export function useMatch(matchId: string, { isLive = true }: MatchOptions = {}):
   });
 
   useEffect(
-    () => (isLive ? holdMatchLive(client, source, matchId) : undefined),
+    () => (isLive ? subscribeToMatch(client, source, matchId) : undefined),
     [client, source, matchId, isLive],
   );
 

@@ -31,7 +31,9 @@ function listScoreChanges(previous: Score, { match, analysis }: MatchData): Scor
   const changes: ScoreChange[] = [];
   let { homeScore, awayScore } = match;
   while (homeScore + awayScore > countGoals(previous)) {
-    const goal = analysis.goals.find((each) => each.homeScore === homeScore && each.awayScore === awayScore);
+    const goal = analysis.goals.find(
+      (candidate) => candidate.homeScore === homeScore && candidate.awayScore === awayScore,
+    );
     const hasHomeScored = homeScore > previous.homeScore;
     const hasAwayScored = awayScore > previous.awayScore;
     const isHomeGoal = hasHomeScored && (!hasAwayScored || goal?.teamId === match.homeTeamId);

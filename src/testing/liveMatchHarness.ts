@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { holdMatchLive } from '@/api/liveMatch';
+import { subscribeToMatch } from '@/api/liveMatch';
 import { matchQueryOptions } from '@/api/matchQuery';
 import type { MatchRecord } from '@/api/matchRecord';
 import { FileCache } from '@/storage/fileCache';
@@ -18,7 +18,7 @@ export async function openMatch({ fileStore = createMemoryFileStore(), delaySeco
   client.mount();
   const source = { cache: new FileCache(fileStore), delaySeconds };
   const { queryKey } = matchQueryOptions(source, MATCH_ID);
-  const release = holdMatchLive(client, source, MATCH_ID);
+  const release = subscribeToMatch(client, source, MATCH_ID);
   cleanups.push(
     release,
     () => client.unmount(),

@@ -5,7 +5,7 @@ export function countFeedbackCharacters(draft: string): number {
   return [...draft.trim()].length;
 }
 
-export function findFeedbackProblem(draft: string): 'empty' | 'tooLong' | undefined {
+export function validateFeedback(draft: string): 'empty' | 'tooLong' | undefined {
   const characterCount = countFeedbackCharacters(draft);
   if (characterCount === 0) return 'empty';
   return characterCount > MAX_FEEDBACK_LENGTH ? 'tooLong' : undefined;

@@ -74,10 +74,10 @@ export function applyOpacity(colour: string, opacity: number): string {
   return colord(colour).alpha(opacity).toRgbString();
 }
 
-/** A wash of `fill` over the background, on which the theme's tinted text stays readable. */
+/** A mix of `fill` into the background, on which the theme's tinted text stays readable. */
 export function getBackdropColour(fill: string, { isDark, colours }: Theme): string {
   let share = isDark ? 0.45 : 0.3;
-  const mixWash = (): Colord => colord(colours.background).mix(fill, share);
-  while (mixWash().contrast(colours.tintedText) < MIN_TEXT_CONTRAST) share -= LIGHTNESS_STEP;
-  return mixWash().toHex();
+  const mixBackdrop = (): Colord => colord(colours.background).mix(fill, share);
+  while (mixBackdrop().contrast(colours.tintedText) < MIN_TEXT_CONTRAST) share -= LIGHTNESS_STEP;
+  return mixBackdrop().toHex();
 }

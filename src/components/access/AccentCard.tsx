@@ -7,7 +7,7 @@ import { useTheme } from '@/context/ThemeContext';
 
 import { Card } from '../ui';
 
-/** A one-row card washed with the primary colour, for anything about the subscription. */
+/** A one-row card tinted with the primary colour, for anything about the subscription. */
 export function AccentCard({ children }: { children: ReactNode }): ReactElement {
   const { colours } = useTheme();
   return (

@@ -24,7 +24,7 @@ export function FollowCard({ match }: { match: Match }): ReactElement {
     <Card isDivided>
       <SwitchRow
         title={t('following.follow')}
-        subtitle={t(hasKickoffAlert ? 'following.kickoffPromise' : 'following.savedPromise')}
+        subtitle={t(hasKickoffAlert ? 'following.kickoffHelp' : 'following.savedHelp')}
         leading={
           <Icon
             name={isFollowed ? 'notifications' : 'notifications-outline'}

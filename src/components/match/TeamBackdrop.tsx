@@ -7,13 +7,13 @@ import { applyOpacity, getBackdropColour } from '@/utils/teamColours';
 
 interface TeamBackdropProps {
   leftColour: string;
-  /** Defaults to `leftColour`, for an even wash. */
+  /** Defaults to `leftColour`, for a uniform tint. */
   rightColour?: string;
   /** Fades into the screen background toward the bottom edge. */
   isFading?: boolean;
 }
 
-/** Fills its parent with a wash of team colour. Use `tintedText` for secondary text on it. */
+/** Fills its parent with a gradient of team colour. Use `tintedText` for secondary text on it. */
 export function TeamBackdrop({ leftColour, rightColour, isFading = true }: TeamBackdropProps): ReactElement {
   const theme = useTheme();
   const { background } = theme.colours;

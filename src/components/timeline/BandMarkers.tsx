@@ -8,7 +8,7 @@ import type { MatchColours } from '@/hooks/useMatchColours';
 import { isInRange, type MinuteRange } from '@/stats';
 import type { TeamColours } from '@/utils/teamColours';
 
-import type { PlacedMarker } from './chartLayout';
+import type { PositionedMarker } from './chartLayout';
 import { describeMarker } from './markerDescriptions';
 import { MarkerIcon } from './MarkerIcon';
 
@@ -16,7 +16,7 @@ const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 interface BandMarkersProps {
   data: MatchData;
-  markers: readonly PlacedMarker[];
+  markers: readonly PositionedMarker[];
   colours: MatchColours;
   range: MinuteRange;
   selectedEventId?: string | null;
@@ -46,7 +46,7 @@ export function BandMarkers({
 }
 
 interface BandMarkerProps extends Pick<BandMarkersProps, 'data' | 'onSelect'> {
-  marker: PlacedMarker;
+  marker: PositionedMarker;
   colours: TeamColours;
   isDimmed: boolean;
   isSelected: boolean;

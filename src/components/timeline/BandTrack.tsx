@@ -5,13 +5,13 @@ import { useTheme } from '@/context/ThemeContext';
 import type { MatchColours } from '@/hooks/useMatchColours';
 import { isShot, isShotOnTarget } from '@/stats';
 
-import type { ChartLayout, PlacedMarker } from './chartLayout';
+import type { ChartLayout, PositionedMarker } from './chartLayout';
 import type { TimeScale } from './timeScale';
 
 interface BandTrackProps {
   timeScale: TimeScale;
   layout: ChartLayout;
-  markers: readonly PlacedMarker[];
+  markers: readonly PositionedMarker[];
   colours: MatchColours;
   /** The x of the clock in a match in play. The track after it is still empty. */
   clockX: number | null;
@@ -62,7 +62,7 @@ export const BandTrack = memo(function BandTrack({
 });
 
 interface TeamTicksProps {
-  markers: readonly PlacedMarker[];
+  markers: readonly PositionedMarker[];
   /** -1 draws above the axis, and 1 below it. */
   direction: number;
   colour: string;

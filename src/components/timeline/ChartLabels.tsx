@@ -11,7 +11,7 @@ import { formatRange } from '@/utils/formatRange';
 import { abbreviateName } from '@/utils/names';
 
 import { Figure } from '../ui';
-import type { ChartLayout, PlacedMarker } from './chartLayout';
+import type { ChartLayout, PositionedMarker } from './chartLayout';
 import { getEdgeX, getRangeBounds, type TimeScale } from './timeScale';
 
 const LABEL_STEP_MINUTES = 15;
@@ -96,7 +96,7 @@ const MinuteLabel = memo(function MinuteLabel(props: { label: string; x: number;
 interface TeamLabelsProps {
   match: Match;
   colours: MatchColours;
-  markers: readonly PlacedMarker[];
+  markers: readonly PositionedMarker[];
   layout: ChartLayout;
 }
 

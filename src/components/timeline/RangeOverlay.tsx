@@ -23,19 +23,19 @@ export function RangeOverlay({
   const { left, right } = getRangeBounds(timeScale, range);
   return (
     <View style={[styles.overlay, { height: layout.axisY }]}>
-      <View style={[styles.veil, { width: left }]} />
+      <View style={[styles.scrim, { width: left }]} />
       <View style={{ width: right - left }}>
         <View style={styles.tint} />
         <View style={styles.edges} />
       </View>
-      <View style={[styles.veil, styles.rest]} />
+      <View style={[styles.scrim, styles.rest]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colours }) => ({
   overlay: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', pointerEvents: 'none' },
-  veil: { opacity: 0.6, backgroundColor: colours.surface },
+  scrim: { opacity: 0.6, backgroundColor: colours.surface },
   rest: { flex: 1 },
   tint: { flex: 1, opacity: 0.06, backgroundColor: colours.primary },
   edges: {

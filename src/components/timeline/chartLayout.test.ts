@@ -1,7 +1,7 @@
 import type { MatchEvent } from '@/api/generated';
 import { AWAY_TEAM_ID, buildAnalysis, buildEvent } from '@/testing/builders';
 
-import { createChartLayout, findTappedMarker, placeMarkers, spreadPositions } from './chartLayout';
+import { createChartLayout, findTappedMarker, layOutMarkers, spreadPositions } from './chartLayout';
 import { listMarkers } from './markers';
 import { createTimeScale } from './timeScale';
 
@@ -9,7 +9,7 @@ const layout = createChartLayout(0, 1);
 const timeScale = createTimeScale({ width: 376, lastMinute: 90, gap: 0 });
 
 function placeEvents(...events: Partial<MatchEvent>[]) {
-  return placeMarkers(listMarkers(buildAnalysis(events.map(buildEvent))), timeScale, layout);
+  return layOutMarkers(listMarkers(buildAnalysis(events.map(buildEvent))), timeScale, layout);
 }
 
 test.each<[Partial<MatchEvent>, string, string]>([

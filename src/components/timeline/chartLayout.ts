@@ -35,7 +35,7 @@ export function createChartLayout(graphHeight: number, scale: number): ChartLayo
 
 export type Lane = 'outer' | 'inner' | 'track';
 
-export interface PlacedMarker extends Marker {
+export interface PositionedMarker extends Marker {
   lane: Lane;
   /** The centre of the drawing, which may be moved aside from `timeX` to clear a neighbour. */
   x: number;
@@ -73,17 +73,17 @@ export function spreadPositions(positions: readonly number[], spacing: number, w
   );
 }
 
-export function placeMarkers(
+export function layOutMarkers(
   markers: readonly Marker[],
   timeScale: TimeScale,
   layout: ChartLayout,
-): PlacedMarker[] {
+): PositionedMarker[] {
   const lanes = {
     outer: { offset: layout.outerLaneOffset, size: layout.outerMarkerSize },
     inner: { offset: layout.innerLaneOffset, size: layout.innerMarkerSize },
     track: { offset: layout.trackHeight / 4, size: layout.trackHeight / 2 },
   };
-  const placedMarkers = markers.map((marker) => {
+  const positionedMarkers = markers.map((marker) => {
     const lane = getLane(marker);
     const { offset, size } = lanes[lane];
     const timeX = getClockX(timeScale, marker.event);
@@ -92,22 +92,22 @@ export function placeMarkers(
 
   for (const lane of ['outer', 'inner'] as const) {
     for (const isHome of [true, false]) {
-      const row = placedMarkers.filter((marker) => marker.lane === lane && marker.isHome === isHome);
+      const row = positionedMarkers.filter((marker) => marker.lane === lane && marker.isHome === isHome);
       const times = row.map((marker) => marker.timeX);
       const positions = spreadPositions(times, lanes[lane].size, timeScale.width);
       row.forEach((marker, index) => (marker.x = positions[index] ?? marker.timeX));
     }
   }
-  return placedMarkers;
+  return positionedMarkers;
 }
 
 /** Returns the marker nearest to a tap, if one is within a finger's reach. */
 export function findTappedMarker(
-  markers: readonly PlacedMarker[],
+  markers: readonly PositionedMarker[],
   x: number,
   y: number,
-): PlacedMarker | undefined {
-  const getDistance = (marker: PlacedMarker): number => Math.hypot(marker.x - x, marker.y - y);
+): PositionedMarker | undefined {
+  const getDistance = (marker: PositionedMarker): number => Math.hypot(marker.x - x, marker.y - y);
   return markers
     .filter((marker) => getDistance(marker) <= MIN_TOUCH_SIZE / 2)
     .sort((first, second) => getDistance(first) - getDistance(second))[0];

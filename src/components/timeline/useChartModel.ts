@@ -4,7 +4,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { getMatchClock } from '@/stats';
 import { isInPlay } from '@/utils/matchStatus';
 
-import { createChartLayout, placeMarkers, type ChartLayout, type PlacedMarker } from './chartLayout';
+import { createChartLayout, layOutMarkers, type ChartLayout, type PositionedMarker } from './chartLayout';
 import { listMarkers } from './markers';
 import { createTimeScale, getClockX, type TimeScale } from './timeScale';
 
@@ -14,7 +14,7 @@ const PERIOD_GAP = 6;
 export interface ChartModel {
   layout: ChartLayout;
   timeScale: TimeScale;
-  markers: PlacedMarker[];
+  markers: PositionedMarker[];
   /** The x that play has reached, or null when the match is over. */
   clockX: number | null;
 }
@@ -42,7 +42,7 @@ export function useChartModel(
       events: analysis.events,
       gap: PERIOD_GAP * scale,
     });
-    return { layout, timeScale, markers: placeMarkers(listMarkers(analysis), timeScale, layout) };
+    return { layout, timeScale, markers: layOutMarkers(listMarkers(analysis), timeScale, layout) };
   }, [analysis, width, graphHeight, scale]);
   return useMemo(() => ({ ...geometry, clockX: getPlayedX(data, geometry.timeScale) }), [data, geometry]);
 }

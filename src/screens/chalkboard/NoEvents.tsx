@@ -12,26 +12,28 @@ import type { FilterProps } from './types';
 export function NoEvents({ data, filter, onFilterChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
   const { match, analysis, playersById } = data;
-  const describe = (reason: 'noCategory' | 'filtered' | 'period' | 'live' | 'match') => ({
+  const describeReason = (reason: 'noCategory' | 'filtered' | 'period' | 'live' | 'match') => ({
     title: t(`chalkboard.empty.${reason}.title`),
     help: t(`chalkboard.empty.${reason}.help`),
   });
 
   if (filter.categories.length === 0)
-    return <EmptyState icon="checkbox-outline" {...describe('noCategory')} />;
+    return <EmptyState icon="checkbox-outline" {...describeReason('noCategory')} />;
   if (selectEvents(analysis, filter, FULL_MATCH_RANGE).length > 0) {
     const action = {
       label: t('chalkboard.empty.period.action'),
       onPress: () => setPeriod(match.id, FULL_MATCH_PERIOD),
     };
-    return <EmptyState icon="time-outline" {...describe('period')} action={action} />;
+    return <EmptyState icon="time-outline" {...describeReason('period')} action={action} />;
   }
   if (listConditions(filter, playersById).length > 0) {
     const action = {
       label: t('chalkboard.empty.filtered.action'),
       onPress: () => onFilterChange(clearConditions(filter)),
     };
-    return <EmptyState icon="options-outline" {...describe('filtered')} action={action} />;
+    return <EmptyState icon="options-outline" {...describeReason('filtered')} action={action} />;
   }
-  return <EmptyState icon="football-outline" {...describe(match.status === 'finished' ? 'match' : 'live')} />;
+  return (
+    <EmptyState icon="football-outline" {...describeReason(match.status === 'finished' ? 'match' : 'live')} />
+  );
 }

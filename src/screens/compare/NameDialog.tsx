@@ -16,20 +16,20 @@ interface NameDialogProps {
 export function NameDialog({ title, initialName, onSave, onClose }: NameDialogProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialName);
-  const [problem, setProblem] = useState<'empty' | 'writeFailed'>();
+  const [submitErrorKey, setSubmitErrorKey] = useState<'empty' | 'writeFailed'>();
   const isSavingRef = useRef(false);
   const name = text.trim();
   const characterCount = [...name].length;
   const isTooLong = characterCount > MAX_NAME_LENGTH;
-  const errorKey = isTooLong ? 'tooLong' : problem;
+  const errorKey = isTooLong ? 'tooLong' : submitErrorKey;
 
   const saveName = async (): Promise<void> => {
-    if (name === '') return setProblem('empty');
+    if (name === '') return setSubmitErrorKey('empty');
     if (isTooLong || isSavingRef.current) return;
     isSavingRef.current = true;
     if (await onSave(name)) return onClose();
     isSavingRef.current = false;
-    setProblem('writeFailed');
+    setSubmitErrorKey('writeFailed');
   };
 
   return (
@@ -39,7 +39,7 @@ export function NameDialog({ title, initialName, onSave, onClose }: NameDialogPr
         value={text}
         onChangeText={(newText) => {
           setText(newText);
-          setProblem(undefined);
+          setSubmitErrorKey(undefined);
         }}
         onSubmitEditing={saveName}
         autoFocus

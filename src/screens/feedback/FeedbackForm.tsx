@@ -9,7 +9,7 @@ import { showToast } from '@/context/toast';
 import { useFeedbackActions } from '@/hooks/useFeedback';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePreference } from '@/hooks/usePreference';
-import { countFeedbackCharacters, findFeedbackProblem, MAX_FEEDBACK_LENGTH } from '@/utils/feedbackMessage';
+import { countFeedbackCharacters, validateFeedback, MAX_FEEDBACK_LENGTH } from '@/utils/feedbackMessage';
 
 /** Far above the limit, so that a long paste can be shortened, yet small enough to store as a draft. */
 const MAX_DRAFT_LENGTH = 20_000;
@@ -21,12 +21,12 @@ export function FeedbackForm(): ReactElement {
   const [isSaving, setIsSaving] = useState(false);
   const { queueFeedback } = useFeedbackActions();
   const isOffline = useIsOffline();
-  const problem = findFeedbackProblem(draft);
-  const shownProblem = hasTriedToSend || problem === 'tooLong' ? problem : undefined;
+  const errorKey = validateFeedback(draft);
+  const shownErrorKey = hasTriedToSend || errorKey === 'tooLong' ? errorKey : undefined;
 
   async function submitDraft(): Promise<void> {
-    setHasTriedToSend(problem !== undefined);
-    if (problem) return;
+    setHasTriedToSend(errorKey !== undefined);
+    if (errorKey) return;
     setIsSaving(true);
     const isQueued = await queueFeedback(draft);
     setIsSaving(false);
@@ -50,7 +50,7 @@ export function FeedbackForm(): ReactElement {
         onChangeText={setDraft}
         maxLength={MAX_DRAFT_LENGTH}
         counter={t('feedback.counter', { used: countFeedbackCharacters(draft), limit: MAX_FEEDBACK_LENGTH })}
-        error={shownProblem && t(`feedback.problems.${shownProblem}`)}
+        error={shownErrorKey && t(`feedback.errors.${shownErrorKey}`)}
         style={styles.input}
       />
       <Button

@@ -15,7 +15,7 @@ import { PANEL_SECONDS, PANELS, type PanelCycle } from './usePanelCycle';
 const RING_UPDATE_SECONDS = 0.25;
 
 /** Play and pause, the panel dots, and the countdown to the next panel, which drives the cycle. */
-export function CycleBar({ cycle, isHeld }: { cycle: PanelCycle; isHeld: boolean }): ReactElement {
+export function CycleBar({ cycle, isSuspended }: { cycle: PanelCycle; isSuspended: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colours } = useTheme();
@@ -88,7 +88,7 @@ export function CycleBar({ cycle, isHeld }: { cycle: PanelCycle; isHeld: boolean
         )}
         <CountdownCircleTimer
           key={cycle.panel}
-          isPlaying={isPlaying && !isHeld}
+          isPlaying={isPlaying && !isSuspended}
           duration={PANEL_SECONDS}
           updateInterval={RING_UPDATE_SECONDS}
           onComplete={() => cycle.movePanel(1)}

@@ -12,7 +12,7 @@ import type { MatchData } from '@/hooks/useMatch';
 import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { CycleBar } from './CycleBar';
-import { GoalTakeover } from './GoalTakeover';
+import { GoalOverlay } from './GoalOverlay';
 import type { Hint } from './hints';
 import { useLayout } from './layout';
 import { PossessionPanel } from './panels/PossessionPanel';
@@ -22,7 +22,7 @@ import { TimelinePanel } from './panels/TimelinePanel';
 import { TopPlayerPanel } from './panels/TopPlayerPanel';
 import { ScaledText } from './ScaledText';
 import { ScoreBar } from './ScoreBar';
-import { useGoalTakeover } from './useGoalTakeover';
+import { useGoalOverlay } from './useGoalOverlay';
 import type { PanelCycle, PanelName } from './usePanelCycle';
 
 const MIN_SWIPE_DISTANCE = 40;
@@ -46,7 +46,7 @@ export function Display({ data, updatedAt, cycle, hint }: DisplayProps): ReactEl
   const { t } = useTranslation();
   const { scale, isPortrait } = useLayout();
   const insets = useSafeAreaInsets();
-  const scoringTeamId = useGoalTakeover(data.match);
+  const scoringTeamId = useGoalOverlay(data.match);
   const Panel = PANEL_COMPONENTS[cycle.panel];
   const isHintShown = hint !== undefined && (isPortrait || cycle.state !== 'playing');
 
@@ -96,14 +96,14 @@ export function Display({ data, updatedAt, cycle, hint }: DisplayProps): ReactEl
           </View>
         </GestureDetector>
         {hasFullCoverage(data.match) ? (
-          <CycleBar cycle={cycle} isHeld={scoringTeamId !== undefined} />
+          <CycleBar cycle={cycle} isSuspended={scoringTeamId !== undefined} />
         ) : (
           <ScaledText size={24} tone="tintedText" align="center" style={styles.notice}>
             {t('hub.basic.title')}
           </ScaledText>
         )}
       </View>
-      {scoringTeamId !== undefined && <GoalTakeover data={data} teamId={scoringTeamId} />}
+      {scoringTeamId !== undefined && <GoalOverlay data={data} teamId={scoringTeamId} />}
     </>
   );
 }

@@ -37,18 +37,18 @@ function listCandidates(disc: StepDisc, name: string | null, markScale: number):
   const offset = disc.radius + DISC_MARGIN * markScale;
   const badgeOffset = (BADGE_WIDTH * markScale) / 2;
   const [middle, above, below] = [disc.y - height / 2, disc.y - offset - height, disc.y + offset];
-  const create = (x: number, y: number, isReversed = false) => ({
+  const createLabel = (x: number, y: number, isReversed = false) => ({
     frame: { x, y, width, height },
     name,
     isReversed,
   });
   return [
-    create(disc.x + offset, middle),
-    create(disc.x - offset - width, middle, true),
+    createLabel(disc.x + offset, middle),
+    createLabel(disc.x - offset - width, middle, true),
     ...[below, above].flatMap((y) => [
-      create(disc.x - width / 2, y),
-      create(disc.x - badgeOffset, y),
-      create(disc.x + badgeOffset - width, y, true),
+      createLabel(disc.x - width / 2, y),
+      createLabel(disc.x - badgeOffset, y),
+      createLabel(disc.x + badgeOffset - width, y, true),
     ]),
   ];
 }

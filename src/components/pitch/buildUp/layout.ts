@@ -67,18 +67,19 @@ function layOutDiscs(steps: readonly AnalyzedEvent[], projection: PitchProjectio
 
 function layOutPath(disc: StepDisc, nextDisc: StepDisc | undefined, projection: PitchProjection): StepPath {
   const inset = disc.radius + ARROW_GAP * projection.markScale;
-  const leaveDisc = (end: Point): Segment => ({ start: moveToward(disc, end, inset), end });
+  const buildSegmentTo = (end: Point): Segment => ({ start: moveToward(disc, end, inset), end });
   const endPoint = getEndPoint(disc.event);
-  if (!nextDisc) return { disc, flight: leaveDisc(projection.project(endPoint ?? GOAL_CENTRE)), carry: null };
+  if (!nextDisc)
+    return { disc, flight: buildSegmentTo(projection.project(endPoint ?? GOAL_CENTRE)), carry: null };
 
-  const direct = leaveDisc(moveToward(nextDisc, disc, inset));
+  const direct = buildSegmentTo(moveToward(nextDisc, disc, inset));
   if (!endPoint) return { disc, flight: null, carry: direct };
   const landing = projection.project(endPoint);
   const nearestDistance = Math.min(getDistance(landing, disc), getDistance(landing, nextDisc));
   if (nearestDistance < SNAP_RADII * disc.radius) return { disc, flight: direct, carry: null };
   return {
     disc,
-    flight: leaveDisc(landing),
+    flight: buildSegmentTo(landing),
     carry: { start: landing, end: moveToward(nextDisc, landing, inset) },
   };
 }

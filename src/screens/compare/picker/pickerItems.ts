@@ -46,7 +46,7 @@ export function buildPickerItems({
   searchResults,
 }: PickerSources): PickerItem[] {
   const foldedText = foldText(searchText.trim());
-  const fitsSearch = (...names: (string | undefined)[]): boolean =>
+  const matchesSearch = (...names: (string | undefined)[]): boolean =>
     names.some((name) => name !== undefined && foldText(name).includes(foldedText));
   const listChoices = ({ match, players }: MatchSearchResult): { team: Team; player?: Player }[] =>
     kind === 'team'
@@ -57,7 +57,7 @@ export function buildPickerItems({
     ? buildGroup(
         firstMatch.match,
         listChoices(firstMatch).filter(({ team, player }) =>
-          fitsSearch(team.name, team.shortName, player?.name),
+          matchesSearch(team.name, team.shortName, player?.name),
         ),
       )
     : [];

@@ -16,7 +16,7 @@ import type { TeamColours } from '@/utils/teamColours';
 
 import { listEventItems, type MatchBreak } from './eventListItems';
 import { getMarkerLines } from './markerLines';
-import { SpineRow } from './SpineRow';
+import { TeamEventRow } from './TeamEventRow';
 
 interface EventListProps {
   data: MatchData;
@@ -71,7 +71,7 @@ const EventRow = memo(function EventRow({ data, marker, colours, onSelect }: Eve
       pressEffect="highlight"
       onPress={() => onSelect(event.id)}
     >
-      <SpineRow
+      <TeamEventRow
         {...getMarkerLines(data, marker)}
         isHome={isHome}
         pillLabel={formatMinuteLabel(event)}

@@ -7,7 +7,7 @@ import { Card, CardHeading, Icon } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 
-import { SpineRow } from './SpineRow';
+import { TeamEventRow } from './TeamEventRow';
 
 /** Each kick of the shoot-out with the running tally. Draws nothing for a match without one. */
 export const ShootoutCard = memo(function ShootoutCard({ data }: { data: MatchData }): ReactElement | null {
@@ -26,7 +26,7 @@ export const ShootoutCard = memo(function ShootoutCard({ data }: { data: MatchDa
         const tally = `${homeScore}–${awayScore}`;
         return (
           <View key={event.id} accessible role="group" aria-label={[player, result, tally].join(', ')}>
-            <SpineRow
+            <TeamEventRow
               isHome={event.teamId === homeTeamId}
               pillLabel={tally}
               title={player}

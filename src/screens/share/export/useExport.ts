@@ -49,7 +49,7 @@ export function useExport(options: CardOptions, fileStem: string, frames: CardFr
   );
 
   /** Resolves to null when rendering fails or is cancelled. */
-  async function render(signal: AbortSignal): Promise<ExportedFile | null> {
+  async function renderCard(signal: AbortSignal): Promise<ExportedFile | null> {
     setIsRendering(true);
     const request = { ...options, fileStem, signal, drawFrame: frames.drawFrame };
     const file = await renderFile(media, request).catch(() => null);
@@ -58,12 +58,12 @@ export function useExport(options: CardOptions, fileStem: string, frames: CardFr
     return file;
   }
 
-  async function deliver(destination: Destination, signal: AbortSignal): Promise<ExportOutcome | null> {
+  async function deliverFile(destination: Destination, signal: AbortSignal): Promise<ExportOutcome | null> {
     if (destination === 'photoLibrary' && !(await media.photoLibrary.requestPermission())) {
       return 'permissionDenied';
     }
     if (signal.aborted) return null;
-    renderedFile.current ??= await render(signal);
+    renderedFile.current ??= await renderCard(signal);
     if (!renderedFile.current) return signal.aborted ? null : `${options.kind}Failed`;
     if (destination === 'shareSheet') {
       await media.shareSheet.shareFile(renderedFile.current);
@@ -78,7 +78,7 @@ export function useExport(options: CardOptions, fileStem: string, frames: CardFr
     activeExport.current = new AbortController();
     setActiveDestination(destination);
     setResult(null);
-    const outcome = await deliver(destination, activeExport.current.signal).catch(
+    const outcome = await deliverFile(destination, activeExport.current.signal).catch(
       () => `${destination}Failed` as const,
     );
     activeExport.current = null;

@@ -39,10 +39,10 @@ export function describeEvents(
     return i18n.t('share.text.had', { total: i18n.t('share.text.actions', { count: events.length }) });
   }
   if (categories.length > 1) {
-    const totals = categories.map((each) =>
+    const totals = categories.map((countedCategory) =>
       describeCount(
-        events.filter((event) => isInCategory(event, each)),
-        [each],
+        events.filter((event) => isInCategory(event, countedCategory)),
+        [countedCategory],
       ),
     );
     return i18n.t('share.text.had', { total: joinPhrases(totals) });

@@ -19,7 +19,7 @@ import { getTeam } from '@/utils/teams';
 import { useLayout } from './layout';
 import { ScaledFigure, ScaledText } from './ScaledText';
 
-export function GoalTakeover({ data, teamId }: { data: MatchData; teamId: string }): ReactElement {
+export function GoalOverlay({ data, teamId }: { data: MatchData; teamId: string }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { scale } = useLayout();

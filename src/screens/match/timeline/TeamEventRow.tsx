@@ -7,18 +7,25 @@ import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 
-interface SpineRowProps {
+interface TeamEventRowProps {
   isHome: boolean;
   pillLabel: string;
   icon: ReactNode;
   title: string;
   detail: string;
-  /** The score after a goal, shown across the spine from its scorer. */
+  /** The score after a goal, shown across the axis from its scorer. */
   score?: string;
 }
 
 /** A row around a central line of pills: the home team's on the left, and the away team's on the right. */
-export function SpineRow({ isHome, pillLabel, icon, title, detail, score }: SpineRowProps): ReactElement {
+export function TeamEventRow({
+  isHome,
+  pillLabel,
+  icon,
+  title,
+  detail,
+  score,
+}: TeamEventRowProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const isEmphasised = score !== undefined;
@@ -28,7 +35,7 @@ export function SpineRow({ isHome, pillLabel, icon, title, detail, score }: Spin
       <View style={[styles.side, !isHome && styles.reversed]}>
         {isEmphasised && <Figure size={19}>{score}</Figure>}
       </View>
-      <View style={[styles.spine, isNarrow && styles.narrowSpine]}>
+      <View style={[styles.axis, isNarrow && styles.narrowAxis]}>
         <View style={styles.line} />
         <MinutePill label={pillLabel} isSelected={isEmphasised} />
         <View style={styles.line} />
@@ -52,9 +59,9 @@ const useStyles = createStyles(({ colours }) => ({
   row: { minHeight: MIN_TOUCH_SIZE + 2, flexDirection: 'row', paddingHorizontal: spacing.sm },
   reversed: { flexDirection: 'row-reverse' },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  spine: { minWidth: 56, alignItems: 'center' },
+  axis: { minWidth: 56, alignItems: 'center' },
   narrowSide: { gap: spacing.xs },
-  narrowSpine: { minWidth: 46 },
+  narrowAxis: { minWidth: 46 },
   line: { flex: 1, width: 2, backgroundColor: colours.muted },
   labels: { flex: 1 },
 }));
