@@ -46,4 +46,5 @@ const toolsProject = {
 module.exports = {
   projects: [createProject('ios'), createProject('android'), toolsProject],
   testTimeout: 30_000,
+  maxWorkers: '100%',
 };
