@@ -4,12 +4,18 @@ import { expect, scene } from '../support/scene';
 
 scene.use({ storeAccount: FULL_ACCESS });
 
-for (const matchId of ['showcase-live', 'halftime', 'shootout', 'basic-live', 'long-names']) {
+for (const matchId of ['showcase-live', 'shootout', 'basic-live', 'long-names']) {
   scene(`score of ${matchId}`, async ({ page }) => {
     await page.goto(`/matches/${matchId}/second-screen`);
     await expect(page.getByTestId('panel-score')).toBeVisible();
   });
 }
+
+scene('score at half-time', async ({ page, feed }) => {
+  const match = await feed.createMatch({ status: 'halftime' });
+  await page.goto(`/matches/${match.id}/second-screen`);
+  await expect(page.getByTestId('panel-score')).toBeVisible();
+});
 
 for (const panel of ['Timeline', 'Shots', 'Possession', 'Top player']) {
   scene(panel.toLowerCase(), async ({ page }) => {

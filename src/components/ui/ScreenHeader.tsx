@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   back: { minWidth: MIN_TOUCH_SIZE, flexShrink: 1 },
   centre: { flex: 1, minWidth: MIN_CENTRE_WIDTH, alignItems: 'center' },
   actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', justifyContent: 'flex-end' },
-  largeTitle: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  largeTitle: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

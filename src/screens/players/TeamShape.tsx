@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LockedState } from '@/components/access/LockedState';
 import { UnlockCard } from '@/components/access/UnlockCard';
 import { InfluenceBoard, PassNetworkBoard, PitchFrame } from '@/components/pitch';
 import { Card, Chip, InfoButton } from '@/components/ui';
@@ -51,14 +52,15 @@ export function TeamShape({
     [analysis, players, teamId, range],
   );
 
-  if (!isUnlocked)
-    return (
-      <>
-        {SHAPE_VIEWS.map((feature) => (
-          <UnlockCard key={feature} feature={feature} />
-        ))}
-      </>
+  if (!isUnlocked) {
+    return isWide ? (
+      <Card>
+        <LockedState feature={view} />
+      </Card>
+    ) : (
+      <UnlockCard feature={view} />
     );
+  }
 
   const isNetwork = view === 'passNetwork';
   // Upright, a phone gives the links 50% more room.

@@ -73,12 +73,13 @@ export function Display({ data, updatedAt, cycle, hint }: DisplayProps): ReactEl
       >
         <OfflineBanner updatedAt={updatedAt} />
         {isHintShown && (
-          <Card role="status" style={styles.hint}>
+          <Card role="status" style={[styles.hint, !isPortrait && styles.inlineHint]}>
             <Icon
               name={hint === 'rotationLocked' ? 'lock-closed-outline' : 'tablet-landscape-outline'}
+              size={isPortrait ? 20 : 14}
               tone="primary"
             />
-            <Text variant="captionMedium" style={styles.hintText}>
+            <Text variant={isPortrait ? 'captionMedium' : 'small'} style={styles.hintText}>
               {t(`secondScreen.hints.${hint}`)}
             </Text>
           </Card>
@@ -117,6 +118,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
   },
+  // A phone in landscape has no height to spare.
+  inlineHint: { padding: 0, borderWidth: 0, backgroundColor: 'transparent' },
   hintText: { flexShrink: 1 },
   notice: { marginVertical: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, ListRow } from '@/components/ui';
 import { showToast } from '@/context/toast';
 import { MAX_CACHE_BYTES, useCache } from '@/hooks/useCache';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 /** Keeps one decimal below 10 MB, where a match or two would otherwise read as nothing. */
 function toMegabytes(byteCount: number): number {
@@ -17,6 +18,11 @@ export function ClearCacheRow(): ReactElement {
   const { byteCount, measureCache, clearCache } = useCache();
   const [isConfirming, setIsConfirming] = useState(false);
   useFocusEffect(useCallback(() => void measureCache(), [measureCache]));
+  const isNarrow = useIsNarrow();
+  const size =
+    byteCount === undefined
+      ? undefined
+      : t('settings.cache.size', { used: toMegabytes(byteCount), limit: toMegabytes(MAX_CACHE_BYTES) });
 
   function confirmClear(): void {
     setIsConfirming(false);
@@ -31,11 +37,8 @@ export function ClearCacheRow(): ReactElement {
       <ListRow
         icon="trash-outline"
         title={t('settings.cache.title')}
-        value={
-          byteCount === undefined
-            ? undefined
-            : t('settings.cache.size', { used: toMegabytes(byteCount), limit: toMegabytes(MAX_CACHE_BYTES) })
-        }
+        subtitle={isNarrow ? size : undefined}
+        value={isNarrow ? undefined : size}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Figure, Text } from '@/components/ui';
-import { spacing } from '@/config/theme';
 import type { Figures } from '@/stats';
 import { formatExpectedGoals } from '@/utils/formatStat';
 
@@ -87,6 +86,6 @@ function Count({ label, value }: { label: string; value: CountValue }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: 6, paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row', paddingVertical: 6 },
   count: { flex: 1, alignItems: 'center' },
 });

@@ -28,7 +28,14 @@ export function PlayerFigures({ figures, onPressCell }: PlayerFiguresProps): Rea
   if (!isUnlocked) {
     return (
       <ScreenScrollView>
-        <Columns left={counts} right={<LockedState feature="playerAnalysis" />} />
+        <Columns
+          left={counts}
+          right={
+            <Card>
+              <LockedState feature="playerAnalysis" />
+            </Card>
+          }
+        />
       </ScreenScrollView>
     );
   }

@@ -19,44 +19,40 @@ export function ScorePanel({ data }: { data: MatchData }): ReactElement {
   const { match } = data;
   const { scale, isPortrait } = useLayout();
   const { kind, label } = useMatchStatus(match);
-  const badgeSize = (isPortrait ? 120 : 160) * scale;
+  const score = (
+    <View style={styles.centre}>
+      <ScaledFigure role="heading" aria-label={formatMatchTitle(match)} size={isPortrait ? 260 : 210}>
+        {match.homeScore} – {match.awayScore}
+      </ScaledFigure>
+      <ScaledText
+        size={30}
+        variant="overline"
+        tone={kind === 'running' || kind === 'interval' ? 'primary' : 'tintedText'}
+      >
+        {kind === 'running' ? t('common.status.live') : label}
+      </ScaledText>
+    </View>
+  );
   return (
-    <Card style={[styles.card, { padding: 20 * scale }]}>
+    <Card style={[styles.card, { padding: 20 * scale, gap: 60 * scale }]}>
+      {isPortrait && score}
       <View style={styles.row}>
-        <TeamColumn data={data} team={match.homeTeam} badgeSize={badgeSize} />
-        <View style={styles.centre}>
-          <ScaledFigure role="heading" aria-label={formatMatchTitle(match)} size={isPortrait ? 150 : 210}>
-            {match.homeScore} – {match.awayScore}
-          </ScaledFigure>
-          <ScaledText
-            size={30}
-            variant="overline"
-            tone={kind === 'running' || kind === 'interval' ? 'primary' : 'tintedText'}
-          >
-            {kind === 'running' ? t('common.status.live') : label}
-          </ScaledText>
-        </View>
-        <TeamColumn data={data} team={match.awayTeam} badgeSize={badgeSize} />
+        <TeamColumn data={data} team={match.homeTeam} />
+        {!isPortrait && score}
+        <TeamColumn data={data} team={match.awayTeam} />
       </View>
     </Card>
   );
 }
 
-function TeamColumn({
-  data,
-  team,
-  badgeSize,
-}: {
-  data: MatchData;
-  team: Team;
-  badgeSize: number;
-}): ReactElement {
+function TeamColumn({ data, team }: { data: MatchData; team: Team }): ReactElement {
+  const { scale } = useLayout();
   const colours = useMatchColours(data.match).getByTeamId(team.id);
   const scorers = listScorers(data, team.id);
   const scorerSize = scorers.length > 4 ? 20 : 28;
   return (
     <View style={styles.team}>
-      <TeamBadge team={team} colours={colours} size={badgeSize} />
+      <TeamBadge team={team} colours={colours} size={160 * scale} />
       <ScaledFigure
         size={hasLongTeamName(data.match) ? 40 : 52}
         align="center"
