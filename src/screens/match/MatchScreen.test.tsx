@@ -3,11 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getPeriod, FULL_MATCH_PERIOD } from '@/context/period';
 import { takePendingAction } from '@/hooks/useAccess';
 import { saveEntitlement } from '@/storage/entitlement';
+import { usePreferencesStore } from '@/storage/preferences';
 import { buildCompetition, buildEvent, buildMatch, buildPlayer, MATCH_ID } from '@/testing/builders';
 import { buildEntitlement } from '@/testing/render';
 import { renderHub } from '@/testing/renderHub';
 
 const BASIC_MATCH = buildMatch({ competition: buildCompetition({ coverageLevel: 'basic' }) });
+
+beforeEach(() => usePreferencesStore.setState({ tvDelaySeconds: 0 }));
 
 test("the header groups a scorer's goals and marks penalties", async () => {
   renderHub({
@@ -70,6 +73,16 @@ test('the period chosen on Timeline carries over to another tab', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Chalkboard' }));
 
   expect(await screen.findByRole('button', { name: "Period: 2nd half, 46' – 90'" })).toBeOnTheScreen();
+});
+
+test('raising the TV delay keeps the selected tab', async () => {
+  const server = renderHub();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Players' }));
+  server.latencyMs = 100;
+
+  act(() => void usePreferencesStore.setState({ tvDelaySeconds: 120 }));
+
+  expect(await screen.findByRole('tab', { name: 'Players' })).toBeSelected();
 });
 
 test('closing the match resets its period', async () => {
