@@ -46,7 +46,7 @@ export function openMatchSocket(options: MatchSocketOptions): () => void {
     timer = setTimeout(callback, delayMs);
   }
 
-  function close(): void {
+  function closeSocket(): void {
     clearTimeout(timer);
     if (!socket) return;
     const closingSocket = socket;
@@ -58,25 +58,25 @@ export function openMatchSocket(options: MatchSocketOptions): () => void {
     closingSocket.close();
   }
 
-  function reconnect(): void {
-    close();
-    setTimer(connect, getReconnectDelayMs(failureCount++));
+  function reconnectSocket(): void {
+    closeSocket();
+    setTimer(connectSocket, getReconnectDelayMs(failureCount++));
     options.onDisconnect();
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     socket = new WebSocket(buildSocketUrl(options.matchId, options.getCursor(), options.delaySeconds));
-    socket.onclose = reconnect;
+    socket.onclose = reconnectSocket;
     socket.onmessage = (message) => {
       const update = parseUpdate(message.data);
-      setTimer(reconnect, SILENCE_TIMEOUT_MS);
+      setTimer(reconnectSocket, SILENCE_TIMEOUT_MS);
       if (update && options.onUpdate(update)) failureCount = 0;
       // Skipping a message would leave a gap in the log, so resume from the cursor instead.
-      else if (socket) reconnect();
+      else if (socket) reconnectSocket();
     };
-    setTimer(reconnect, SILENCE_TIMEOUT_MS);
+    setTimer(reconnectSocket, SILENCE_TIMEOUT_MS);
   }
 
-  connect();
-  return close;
+  connectSocket();
+  return closeSocket;
 }

@@ -5,8 +5,9 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { usePreference } from '@/hooks/usePreference';
+import { formatTvDelay } from '@/utils/formatTvDelay';
 
-import { formatTvDelay, TvDelaySheet } from './TvDelaySheet';
+import { TvDelaySheet } from './TvDelaySheet';
 
 /** Shows that the TV delay is on, and opens its sheet. `isAlwaysVisible` also offers it while off. */
 export function TvDelayChip({ isAlwaysVisible = false }: { isAlwaysVisible?: boolean }): ReactElement | null {
@@ -21,7 +22,7 @@ export function TvDelayChip({ isAlwaysVisible = false }: { isAlwaysVisible?: boo
   return (
     <>
       <Touchable
-        label={t('network.tvDelay.chipLabel', { value: formatTvDelay(delaySeconds, t) })}
+        label={t('network.tvDelay.chipLabel', { value: formatTvDelay(delaySeconds) })}
         onPress={() => setIsSheetOpen(true)}
         hitSlop={10}
         style={[styles.chip, isOn && styles.chipOn]}

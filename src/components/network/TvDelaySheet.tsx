@@ -1,5 +1,4 @@
 import Slider from '@react-native-community/slider';
-import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,15 +9,10 @@ import { MIN_TOUCH_SIZE, spacing } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_TV_DELAY_SECONDS, usePreference } from '@/hooks/usePreference';
+import { formatTvDelay } from '@/utils/formatTvDelay';
 
 const PRESET_SECONDS = [0, 15, 30, 60, 90];
 const STEP_SECONDS = 5;
-
-export function formatTvDelay(delaySeconds: number, t: TFunction): string {
-  return delaySeconds === 0
-    ? t('network.tvDelay.off')
-    : t('network.tvDelay.seconds', { count: delaySeconds });
-}
 
 /** Sets the TV delay. The choice applies on confirmation, because each change reloads what is live. */
 export function TvDelaySheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -26,7 +20,7 @@ export function TvDelaySheet({ onClose }: { onClose: () => void }): ReactElement
   const { colours } = useTheme();
   const [storedSeconds, setStoredSeconds] = usePreference('tvDelaySeconds');
   const [seconds, setSeconds] = useState(storedSeconds);
-  useAnnouncement(formatTvDelay(seconds, t), { isSilentOnMount: true });
+  useAnnouncement(formatTvDelay(seconds), { isSilentOnMount: true });
   // Without this, the sheet's own pan gesture takes the drag from the slider on Android.
   const [sliderGesture] = useState(() =>
     Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true),
@@ -81,7 +75,7 @@ export function TvDelaySheet({ onClose }: { onClose: () => void }): ReactElement
         {PRESET_SECONDS.map((presetSeconds) => (
           <Chip
             key={presetSeconds}
-            label={formatTvDelay(presetSeconds, t)}
+            label={formatTvDelay(presetSeconds)}
             isSelected={presetSeconds === seconds}
             onPress={() => setSeconds(presetSeconds)}
           />

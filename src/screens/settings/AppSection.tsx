@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatTvDelay, TvDelaySheet } from '@/components/network/TvDelaySheet';
+import { TvDelaySheet } from '@/components/network/TvDelaySheet';
 import { Card, ListRow, OptionRow, SectionHeading, Sheet } from '@/components/ui';
 import { usePreference } from '@/hooks/usePreference';
+import { formatTvDelay } from '@/utils/formatTvDelay';
 
 import { ClearCacheRow } from './ClearCacheRow';
 
@@ -27,7 +28,7 @@ export function AppSection(): ReactElement {
         <ListRow
           icon="tv-outline"
           title={t('network.tvDelay.title')}
-          value={formatTvDelay(delaySeconds, t)}
+          value={formatTvDelay(delaySeconds)}
           onPress={() => setOpenSheet('tvDelay')}
         />
         <ListRow
