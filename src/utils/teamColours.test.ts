@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { darkTheme, lightTheme, type Theme } from '@/config/theme';
 

@@ -1,5 +1,6 @@
 import type { MatchData } from '@/hooks/useMatch';
 import { aggregateRange, getTeamFigures, type Figures, type MinuteRange } from '@/stats';
+
 import { getPossessionPercentages } from './possession';
 
 export const STAT_GROUPS = {
