@@ -1,7 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/config/theme';
@@ -14,6 +13,7 @@ import { isInRange, type MinuteRange } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
 
 import { Figure, Icon, Text, Touchable } from '../ui';
+import { GestureArea } from './GestureArea';
 import { PeriodMenu } from './PeriodPresets';
 import { RangeHandles } from './RangeHandles';
 import { createTimeScale, getClockX, getRangeBounds, type TimeScale } from './timeScale';
@@ -80,28 +80,21 @@ export function PeriodBar({
         <Figure size={19} numberOfLines={1}>
           {rangeLabel}
         </Figure>
-        <View style={styles.preset}>
-          <Text variant="small" tone="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-            {presetLabel}
-          </Text>
-          <Icon name="chevron-up" size={12} tone="secondaryText" />
-        </View>
+        <PresetLabel label={presetLabel} />
       </Touchable>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.touchArea}>
-          <View testID="period-bar-axis" onLayout={handleLayout} style={styles.axis}>
-            <Track scale={scale} range={range} />
-            {data && <GoalDots data={data} scale={scale} range={range} />}
-            <RangeHandles
-              scale={scale}
-              range={range}
-              top={CENTRE_Y - HANDLE_HEIGHT / 2}
-              height={HANDLE_HEIGHT}
-              onAdjust={selectRange}
-            />
-          </View>
+      <GestureArea gesture={gesture} style={styles.touchArea}>
+        <View testID="period-bar-axis" onLayout={handleLayout} style={styles.axis}>
+          <Track scale={scale} range={range} />
+          {data && <GoalDots data={data} scale={scale} range={range} />}
+          <RangeHandles
+            scale={scale}
+            range={range}
+            top={CENTRE_Y - HANDLE_HEIGHT / 2}
+            height={HANDLE_HEIGHT}
+            onAdjust={selectRange}
+          />
         </View>
-      </GestureDetector>
+      </GestureArea>
       {isMenuOpen && (
         <PeriodMenu
           selectedPreset={preset}
@@ -115,45 +108,80 @@ export function PeriodBar({
   );
 }
 
+const PresetLabel = memo(function PresetLabel({ label }: { label: string }): ReactElement {
+  return (
+    <View style={useStyles().preset}>
+      <Text variant="small" tone="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+      <Icon name="chevron-up" size={12} tone="secondaryText" />
+    </View>
+  );
+});
+
 interface TrackProps {
   scale: TimeScale;
   range: MinuteRange;
 }
 
 function Track({ scale, range }: TrackProps): ReactElement[] {
-  const styles = useStyles();
   const selection = getRangeBounds(scale, range);
   return scale.segments.map(({ period, left, right }) => (
-    <View key={period} style={[styles.segment, { left, width: right - left }]}>
-      <View
-        style={[styles.selection, { left: selection.left - left, width: selection.right - selection.left }]}
-      />
-    </View>
+    <Segment
+      key={period}
+      left={left}
+      width={right - left}
+      leftInset={Math.max(selection.left - left, 0)}
+      rightInset={Math.max(right - selection.right, 0)}
+    />
   ));
 }
+
+interface SegmentProps {
+  left: number;
+  width: number;
+  /** The unselected lengths at the segment's two ends. */
+  leftInset: number;
+  rightInset: number;
+}
+
+const Segment = memo(function Segment({ left, width, leftInset, rightInset }: SegmentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, { left, width }]}>
+      <View style={[styles.selection, { left: leftInset, right: rightInset }]} />
+    </View>
+  );
+});
 
 function GoalDots({
   data: { match, analysis },
   scale,
   range,
 }: TrackProps & { data: MatchData }): ReactElement[] {
-  const styles = useStyles();
   const { getByTeamId } = useMatchColours(match);
   return analysis.goals.map(({ event, teamId }) => (
-    <View
+    <GoalDot
       key={event.id}
-      style={[
-        styles.dot,
-        !isInRange(event.rangeMinute, range) && styles.dimmed,
-        {
-          left: getClockX(scale, event),
-          top: CENTRE_Y + (teamId === match.homeTeamId ? -DOT_OFFSET : DOT_OFFSET),
-          backgroundColor: getByTeamId(teamId).tint,
-        },
-      ]}
+      left={getClockX(scale, event)}
+      top={CENTRE_Y + (teamId === match.homeTeamId ? -DOT_OFFSET : DOT_OFFSET)}
+      colour={getByTeamId(teamId).tint}
+      isDimmed={!isInRange(event.rangeMinute, range)}
     />
   ));
 }
+
+interface GoalDotProps {
+  left: number;
+  top: number;
+  colour: string;
+  isDimmed: boolean;
+}
+
+const GoalDot = memo(function GoalDot({ left, top, colour, isDimmed }: GoalDotProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.dot, isDimmed && styles.dimmed, { left, top, backgroundColor: colour }]} />;
+});
 
 const useStyles = createStyles(({ colours }) => ({
   bar: {

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii } from '@/config/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { clampRange, type MinuteRange } from '@/stats';
 
 import { moveEdge } from './rangeDrag';
@@ -22,41 +23,51 @@ interface RangeHandlesProps {
 }
 
 /** The two grips of a range. Touches go to the gesture around them; screen readers adjust them by a minute. */
-export function RangeHandles({ scale, range, top, height, onAdjust }: RangeHandlesProps): ReactElement {
+export function RangeHandles({ range, onAdjust, ...props }: RangeHandlesProps): ReactElement[] {
+  const { lastMinute } = props.scale;
+  const handleMove = useLatestCallback((edge: RangeEdge, minute: number) =>
+    onAdjust(moveEdge(range, edge, minute, lastMinute)),
+  );
+  return EDGES.map((edge) => (
+    <Handle
+      key={edge}
+      {...props}
+      edge={edge}
+      minute={clampRange(range, lastMinute)[edge]}
+      onMove={handleMove}
+    />
+  ));
+}
+
+interface HandleProps extends Pick<RangeHandlesProps, 'scale' | 'top' | 'height'> {
+  edge: RangeEdge;
+  minute: number;
+  onMove: (edge: RangeEdge, minute: number) => void;
+}
+
+const Handle = memo(function Handle({ scale, top, height, edge, minute, onMove }: HandleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { lastMinute } = scale;
   return (
-    <>
-      {EDGES.map((edge) => {
-        const minute = clampRange(range, lastMinute)[edge];
-        return (
-          <View
-            key={edge}
-            accessible
-            // iOS gives the adjustable trait to this role only, and not to role="slider".
-            accessibilityRole="adjustable"
-            aria-label={t(`timeline.period.${edge}`)}
-            aria-valuemin={0}
-            aria-valuemax={lastMinute}
-            aria-valuenow={minute}
-            aria-valuetext={t('timeline.period.minute', { minute })}
-            accessibilityActions={ADJUST_ACTIONS}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-              onAdjust(moveEdge(range, edge, minute + (actionName === 'increment' ? 1 : -1), lastMinute))
-            }
-            style={[
-              styles.handle,
-              { top, height, transform: [{ translateX: getEdgeX(scale, edge, minute) }] },
-            ]}
-          >
-            <View style={styles.grip} />
-          </View>
-        );
-      })}
-    </>
+    <View
+      accessible
+      // iOS gives the adjustable trait to this role only, and not to role="slider".
+      accessibilityRole="adjustable"
+      aria-label={t(`timeline.period.${edge}`)}
+      aria-valuemin={0}
+      aria-valuemax={scale.lastMinute}
+      aria-valuenow={minute}
+      aria-valuetext={t('timeline.period.minute', { minute })}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onMove(edge, minute + (actionName === 'increment' ? 1 : -1))
+      }
+      style={[styles.handle, { top, height, transform: [{ translateX: getEdgeX(scale, edge, minute) }] }]}
+    >
+      <View style={styles.grip} />
+    </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colours }) => ({
   handle: {

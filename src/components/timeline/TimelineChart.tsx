@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 
 import type { Period } from '@/context/period';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -12,6 +12,7 @@ import { BandMarkers } from './BandMarkers';
 import { ChartDrawing } from './ChartDrawing';
 import { MinuteLabels, TeamLabels } from './ChartLabels';
 import { findTappedMarker } from './chartLayout';
+import { GestureArea } from './GestureArea';
 import { summarizeGraph } from './graphs/summarizeGraph';
 import type { GraphKind } from './graphs/types';
 import { RangeHandles } from './RangeHandles';
@@ -77,19 +78,17 @@ export function InteractiveTimeline({ period, onChange, ...props }: InteractiveT
   }, [rangeGesture, selectMarkerAt]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
-        <ChartBody {...props} model={model} range={period.range}>
-          <RangeHandles
-            scale={timeScale}
-            range={period.range}
-            top={layout.centreY - HANDLE_HEIGHT / 2}
-            height={HANDLE_HEIGHT}
-            onAdjust={selectRange}
-          />
-        </ChartBody>
-      </View>
-    </GestureDetector>
+    <GestureArea gesture={gesture} touchAction="pan-y">
+      <ChartBody {...props} model={model} range={period.range}>
+        <RangeHandles
+          scale={timeScale}
+          range={period.range}
+          top={layout.centreY - HANDLE_HEIGHT / 2}
+          height={HANDLE_HEIGHT}
+          onAdjust={selectRange}
+        />
+      </ChartBody>
+    </GestureArea>
   );
 }
 

@@ -16,7 +16,7 @@ import { Card, Text } from '@/components/ui';
 import { spacing } from '@/config/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { MatchData } from '@/hooks/useMatch';
-import { usePeriod } from '@/hooks/usePeriod';
+import { usePeriodValue } from '@/hooks/usePeriod';
 import { RANGE_PRESETS, selectEvents, type EventFilter } from '@/stats';
 import { joinDetails } from '@/utils/joinDetails';
 
@@ -99,7 +99,7 @@ const PeriodCard = memo(function PeriodCard({
 /** The chalkboard of the selected period with its legend, or one for each half. */
 export function BoardCard(props: BoardCardProps): ReactElement {
   const { data, filter } = props;
-  const { isComparingHalves } = usePeriod(data.match.id);
+  const isComparingHalves = usePeriodValue(data.match.id, (period) => period.isComparingHalves);
   const view = useMemo(() => getChalkboardView(data.analysis, filter), [data.analysis, filter]);
   if (!isComparingHalves) return <PeriodCard {...props} view={view} />;
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,13 +23,14 @@ function toShareSide({ data, team, playerId }: Subject): ShareSide {
 interface ComparisonActionsProps {
   comparison: Comparison;
   subjects: Subjects;
-  range: MinuteRange;
+  /** A function, so that a period drag does not re-render the buttons. */
+  getRange: () => MinuteRange;
 }
 
-export function ComparisonActions({
+export const ComparisonActions = memo(function ComparisonActions({
   comparison,
   subjects: { left, right },
-  range,
+  getRange,
 }: ComparisonActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +44,7 @@ export function ComparisonActions({
       id: randomUUID(),
       name,
       createdAt,
-      ...toSavedSelection(comparison, range),
+      ...toSavedSelection(comparison, getRange()),
     });
     if (isSaved) showToast({ kind: 'success', message: t('compare.saved') });
     return isSaved;
@@ -56,7 +57,7 @@ export function ComparisonActions({
         left: toShareSide(left),
         right: toShareSide(right),
         categories: comparison.categories,
-        range,
+        range: getRange(),
       },
     });
 
@@ -80,6 +81,6 @@ export function ComparisonActions({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm }, button: { flex: 1 } });

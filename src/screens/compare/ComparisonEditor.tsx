@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,25 +9,23 @@ import {
   QueryState,
   ScreenScrollView,
   SectionHeading,
-  SegmentedControl,
   Skeleton,
   SkeletonBlock,
 } from '@/components/ui';
 import { radii, spacing } from '@/config/theme';
 import type { Period } from '@/context/period';
-import { showToast } from '@/context/toast';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { useSettledValue } from '@/hooks/useSettledValue';
 
-import { CategoryPicker } from './CategoryPicker';
-import type { Comparison, ComparisonKind, SideName } from './comparison';
+import type { Comparison, SideName } from './comparison';
 import { ComparisonActions } from './ComparisonActions';
+import { ComparisonControls } from './ComparisonControls';
 import { groupStats } from './comparisonStats';
 import { SidePicker } from './picker/SidePicker';
 import { SideCard } from './SideCard';
 import { StatsCard } from './StatsCard';
-import { convertSides } from './subjects';
 import { getLastMinute, useSubjects, type Subjects } from './useSubjects';
 
-const KINDS = ['team', 'player'] as const;
 const SIDE_NAMES = ['left', 'right'] as const;
 
 interface ComparisonEditorProps {
@@ -55,31 +53,14 @@ export function ComparisonEditor({
   const { kind, categories } = comparison;
   const { range } = period;
   const stats = useMemo(() => groupStats(kind, categories), [kind, categories]);
-  // The long card below the fold may lag behind a drag.
-  const deferredRange = useDeferredValue(range);
+  // The long card below the fold catches up when a drag rests.
+  const settledRange = useSettledValue(range);
+  const getRange = useLatestCallback(() => range);
   const isOneMatch = comparison.left.matchId === comparison.right.matchId;
-
-  const switchKind = ({ left, right }: Subjects, newKind: ComparisonKind): void => {
-    if (newKind === kind) return;
-    const sides = convertSides(left, right, newKind);
-    if (sides) setComparison({ ...comparison, ...sides, kind: newKind });
-    else showToast({ message: t('compare.noLineups') });
-  };
 
   const renderBoards = (subjects: Subjects): ReactElement => (
     <>
-      <View style={styles.row}>
-        <SegmentedControl
-          segments={KINDS.map((value) => ({ value, label: t(`compare.kinds.${value}`) }))}
-          value={kind}
-          onChange={(newKind) => switchKind(subjects, newKind)}
-          style={styles.kinds}
-        />
-        <CategoryPicker
-          categories={categories}
-          onChange={(selected) => setComparison({ ...comparison, categories: selected })}
-        />
-      </View>
+      <ComparisonControls comparison={comparison} subjects={subjects} onChange={setComparison} />
       <View style={styles.row}>
         {SIDE_NAMES.map((side) => (
           <SideCard
@@ -98,11 +79,11 @@ export function ComparisonEditor({
   const renderStats = (subjects: Subjects): ReactElement => (
     <>
       <StatsCard subjects={subjects} stats={stats.main} range={range} />
-      <ComparisonActions comparison={comparison} subjects={subjects} range={range} />
+      <ComparisonActions comparison={comparison} subjects={subjects} getRange={getRange} />
       {stats.other.length > 0 && (
         <>
           <SectionHeading title={t('compare.otherStats')} />
-          <StatsCard subjects={subjects} stats={stats.other} range={deferredRange} />
+          <StatsCard subjects={subjects} stats={stats.other} range={settledRange} />
         </>
       )}
     </>
@@ -164,6 +145,5 @@ export function ComparisonSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  kinds: { flex: 1 },
   reset: { alignSelf: 'center', marginBottom: spacing.xxl },
 });

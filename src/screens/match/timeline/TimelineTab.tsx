@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
@@ -10,6 +10,7 @@ import { spacing } from '@/config/theme';
 import { findPeriodPreset, setPeriod, type Period } from '@/context/period';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePeriod } from '@/hooks/usePeriod';
+import { useSettledValue } from '@/hooks/useSettledValue';
 import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { useHubMatch, useScoreboardLayout } from '../HubContext';
@@ -40,8 +41,8 @@ function TimelineContent(): ReactElement {
   const { match, analysis } = data;
   const isWide = useIsWide();
   const period = usePeriod(match.id);
-  // The chart and the key stats follow a drag at once; the long lists below them catch up when it slows.
-  const deferredPeriod = useDeferredValue(period);
+  // The chart and the key stats follow a drag at once; the long lists below them catch up when it rests.
+  const settledPeriod = useSettledValue(period);
   const handleChange = useCallback((newPeriod: Period) => setPeriod(match.id, newPeriod), [match.id]);
   const markers = useMemo(() => listMarkers(analysis), [analysis]);
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);
@@ -73,7 +74,7 @@ function TimelineContent(): ReactElement {
   );
   const events = hasTimeline && (
     <>
-      <EventList data={data} markers={markers} range={deferredPeriod.range} onSelect={setSelectedEventId} />
+      <EventList data={data} markers={markers} range={settledPeriod.range} onSelect={setSelectedEventId} />
       <ShootoutCard data={data} />
     </>
   );
@@ -91,7 +92,7 @@ function TimelineContent(): ReactElement {
         right={
           <>
             {isWide && keyStats}
-            {hasFullCoverage(match) && <MoreStats data={data} period={deferredPeriod} />}
+            {hasFullCoverage(match) && <MoreStats data={data} period={settledPeriod} />}
             <MatchInfo match={match} />
           </>
         }
