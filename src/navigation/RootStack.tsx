@@ -1,14 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { PlayerDetailScreen } from '@/screens/players/detail/PlayerDetailScreen';
+import { PitchZoomScreen } from '@/screens/chalkboard/zoom/PitchZoomScreen';
 import { SavedComparisonScreen } from '@/screens/compare/saved/SavedComparisonScreen';
+import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
+import { MatchScreen } from '@/screens/match/MatchScreen';
+import { PlayerDetailScreen } from '@/screens/players/detail/PlayerDetailScreen';
 import { SecondScreen } from '@/screens/secondScreen/SecondScreen';
 import { ShareScreen } from '@/screens/share/ShareScreen';
-import { PitchZoomScreen } from '@/screens/chalkboard/zoom/PitchZoomScreen';
 import { SubscribeScreen } from '@/screens/subscribe/SubscribeScreen';
-import { MatchScreen } from '@/screens/match/MatchScreen';
-import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
 
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';

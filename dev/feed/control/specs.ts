@@ -6,8 +6,8 @@ import { buildCompetition, type CatalogueTeam } from '../catalogue';
 import { generateMatch } from '../generator/generateMatch';
 import { generateSquad, getPlayerId } from '../generator/squads';
 import { getRegulationPeriod } from '../periods';
-import type { FeedCompetition, FeedEvent, FeedPlayer, Side } from '../records';
 import { HALFTIME_SECONDS } from '../RealTimeClock';
+import type { FeedCompetition, FeedEvent, FeedPlayer, Side } from '../records';
 import { ServedMatch } from '../ServedMatch';
 import type { EventSpec, MatchSpec, PlayTarget } from './types';
 

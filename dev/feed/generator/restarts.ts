@@ -1,6 +1,6 @@
+import type { Side } from '../records';
 import { CENTRE_SPOT, clamp, rotatePoint, type Point } from './geometry';
 import { getOtherSide, type MatchState } from './MatchState';
-import type { Side } from '../records';
 
 export function awardKickoff(state: MatchState, side: Side, delaySeconds: number): void {
   state.setPossession(side, CENTRE_SPOT);

@@ -1,8 +1,8 @@
 import type { MatchData } from '@/hooks/useMatch';
 import { i18n } from '@/i18n';
 import { formatMinuteLabel, type Goal } from '@/stats';
-import { getTeam } from '@/utils/teams';
 import { findPlayer, getPlayerName } from '@/utils/players';
+import { getTeam } from '@/utils/teams';
 
 import type { Marker } from './markers';
 

@@ -11,8 +11,8 @@ import { spacing } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
 import { formatMinuteLabel, getBuildUp, type Goal } from '@/stats';
-import { getTeam } from '@/utils/teams';
 import { findPlayer, getPlayerName } from '@/utils/players';
+import { getTeam } from '@/utils/teams';
 
 import { BuildUpPlayer } from './BuildUpPlayer';
 import { ShotAlone } from './ShotAlone';

@@ -10,9 +10,9 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { spacing, type Colours } from '@/config/theme';
 import type { MatchData } from '@/hooks/useMatch';
 import { useMatchColours } from '@/hooks/useMatchColours';
-import { getTeam } from '@/utils/teams';
 import { findPlayer, getPlayerName } from '@/utils/players';
 import type { TeamColours } from '@/utils/teamColours';
+import { getTeam } from '@/utils/teams';
 
 interface MarkerPlayersProps {
   data: MatchData;

@@ -10,8 +10,8 @@ import { useMatchColours } from '@/hooks/useMatchColours';
 import { RANGE_PRESETS } from '@/stats';
 import { formatRange } from '@/utils/formatRange';
 
-import { HalvesHeading, HalvesStatRow } from './HalvesStatRow';
 import { getMatchStats, STAT_GROUPS, type StatGroup } from '@/utils/teamStats';
+import { HalvesHeading, HalvesStatRow } from './HalvesStatRow';
 
 interface StatsProps {
   data: MatchData;

@@ -1,6 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { FakeMatch } from '@/testing/fakeServer';
 import {
   AWAY_TEAM_ID,
   buildEvent,
@@ -10,6 +9,7 @@ import {
   buildPossessionSample,
   MATCH_ID,
 } from '@/testing/builders';
+import type { FakeMatch } from '@/testing/fakeServer';
 import { renderHub } from '@/testing/renderHub';
 import { dragRange, layOutView, pinchRange, tapTimeline } from '@/testing/timelineGestures';
 

@@ -22,8 +22,8 @@ import {
   type EventFilter,
 } from '@/stats';
 import { describeRange } from '@/utils/formatRange';
-import { getTeam } from '@/utils/teams';
 import { formatMatchTitle, hasFullCoverage } from '@/utils/matchStatus';
+import { getTeam } from '@/utils/teams';
 
 import { PlayerFigures } from './PlayerFigures';
 import { PlayerHeader } from './PlayerHeader';

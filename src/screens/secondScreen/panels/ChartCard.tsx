@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createChartLayout } from '@/components/timeline/chartLayout';
 import type { GraphKind } from '@/components/timeline/graphs/types';
 import { TimelineChart } from '@/components/timeline/TimelineChart';
-import { createChartLayout } from '@/components/timeline/chartLayout';
 import { Card } from '@/components/ui';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { MatchData } from '@/hooks/useMatch';
