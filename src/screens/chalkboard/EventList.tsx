@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -80,7 +80,10 @@ const RangeEventList = memo(function RangeEventList({
 
 /** The chalkboard's events as rows. It fills its parent, and scrolls to the mark that is tapped. */
 export function EventList(props: EventListProps): ReactElement {
-  return <RangeEventList {...props} range={useListRange(props.data.match.id)} />;
+  const range = useListRange(props.data.match.id);
+  // The rows mount in a later render, so that they do not delay the pitch.
+  const isReady = useDeferredValue(true, false);
+  return isReady ? <RangeEventList {...props} range={range} /> : <Card style={styles.card} />;
 }
 
 const styles = StyleSheet.create({
