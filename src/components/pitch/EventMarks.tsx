@@ -5,8 +5,8 @@ import type { EventOutcome } from '@/api/generated';
 import { pitchColours } from '@/config/theme';
 import type { AnalyzedEvent } from '@/stats';
 
-import { buildMarkLayers, getDensity, joinArrowPaths } from './markLayers';
-import { layOutMarks, type Mark } from './marks';
+import { buildMarkLayers, getDensity, type ArrowLayer } from './markLayers';
+import { layOutMarks } from './marks';
 import type { PitchProjection } from './projection';
 
 export const OUTCOME_COLOURS: Record<EventOutcome, string> = {
@@ -18,34 +18,20 @@ export const OUTCOME_COLOURS: Record<EventOutcome, string> = {
 /** Skips a path whose data has not changed, which is most of them during a period drag. */
 const MemoizedPath = memo(Path);
 
-interface ArrowsProps {
-  marks: readonly Mark[];
-  isCompact: boolean;
+interface ArrowsProps extends ArrowLayer {
   outcome: EventOutcome;
   opacity: number;
   lineWidth: number;
 }
 
-function areArrowsEqual(previous: ArrowsProps, next: ArrowsProps): boolean {
-  return (
-    previous.isCompact === next.isCompact &&
-    previous.outcome === next.outcome &&
-    previous.opacity === next.opacity &&
-    previous.lineWidth === next.lineWidth &&
-    previous.marks.length === next.marks.length &&
-    previous.marks.every((mark, index) => mark === next.marks[index])
-  );
-}
-
-const Arrows = memo(function Arrows({ marks, isCompact, outcome, opacity, lineWidth }: ArrowsProps) {
-  const { lines, heads, startDots } = joinArrowPaths(marks, isCompact);
+const Arrows = memo(function Arrows({ lines, heads, startDots, outcome, opacity, lineWidth }: ArrowsProps) {
   const colour = OUTCOME_COLOURS[outcome];
   const stroke = { fill: 'none', stroke: colour, strokeOpacity: opacity, strokeWidth: lineWidth };
   if (outcome === 'fail') {
     return (
       <>
         <Path d={lines} {...stroke} strokeDasharray={[lineWidth * 3, lineWidth * 2.4]} />
-        <MemoizedPath d={startDots} {...stroke} />
+        <Path d={startDots} {...stroke} />
         <Path d={heads} fill={colour} fillOpacity={opacity} />
       </>
     );
@@ -56,7 +42,7 @@ const Arrows = memo(function Arrows({ marks, isCompact, outcome, opacity, lineWi
       <Path d={heads + startDots} fill={colour} fillOpacity={opacity} />
     </>
   );
-}, areArrowsEqual);
+});
 
 interface EventMarksProps {
   events: readonly AnalyzedEvent[];
@@ -77,20 +63,17 @@ export const EventMarks = memo(function EventMarks({
   const { markScale } = projection;
   const marks = layOutMarks(events, projection);
   const density = getDensity(marks.filter(({ end }) => end !== null).length / zoom ** 2);
-  const layers = buildMarkLayers(marks.slice(0, visibleCount), markScale);
-  const { isCompact, opacity, failureOpacity } = density;
-  const arrowStyle = { isCompact, opacity, lineWidth: density.lineWidth * markScale };
+  const layers = buildMarkLayers(marks.slice(0, visibleCount), density, markScale);
+  const lineWidth = density.lineWidth * markScale;
   const solidEdge = { stroke: pitchColours.grass, strokeWidth: 0.6 * markScale };
   const hollowEdge = { strokeWidth: 1.4 * markScale, strokeLinejoin: 'round' } as const;
   return (
     <>
       {layers.successArrows.map((layer, index) => (
-        <Arrows key={index} {...arrowStyle} marks={layer} outcome="success" />
+        <Arrows key={index} {...layer} outcome="success" opacity={density.opacity} lineWidth={lineWidth} />
       ))}
-      <Arrows {...arrowStyle} marks={layers.neutralArrows} outcome="none" />
-      {layers.failArrows.map((layer, index) => (
-        <Arrows key={index} {...arrowStyle} marks={layer} outcome="fail" opacity={failureOpacity} />
-      ))}
+      <Arrows {...layers.neutralArrows} outcome="none" opacity={density.opacity} lineWidth={lineWidth} />
+      <Arrows {...layers.failArrows} outcome="fail" opacity={density.failureOpacity} lineWidth={lineWidth} />
       <MemoizedPath d={layers.shapes.none} fill={pitchColours.label} {...solidEdge} />
       <MemoizedPath
         d={layers.shapes.fail}
@@ -100,13 +83,7 @@ export const EventMarks = memo(function EventMarks({
         {...hollowEdge}
       />
       <MemoizedPath d={layers.shapes.success} fill={pitchColours.success} {...solidEdge} />
-      <Arrows
-        marks={layers.goalArrows}
-        isCompact={isCompact}
-        outcome="success"
-        opacity={1}
-        lineWidth={1.3 * markScale}
-      />
+      <Arrows {...layers.goalArrows} outcome="success" opacity={1} lineWidth={1.3 * markScale} />
       <MemoizedPath
         d={layers.goalRings}
         fill={pitchColours.grass}

@@ -4,10 +4,10 @@ import { GOAL_RING_GAP, type Mark } from './marks';
 import { buildCirclePath } from './paths';
 
 /**
- * Successful and failed arrows are each split over several layers by minute, so that a step of a period drag
- * rebuilds one of them. It also brightens crossing lines, which within one path are painted only once.
+ * One path is painted once, so its lines do not brighten where they cross. Successful arrows are therefore
+ * split over several paths, and by minute, so that a period drag changes one path at a time.
  */
-const TIME_LAYER_COUNT = 8;
+const SUCCESS_LAYER_COUNT = 8;
 const MINUTES_PER_LAYER = 12;
 
 export interface Density {
@@ -38,37 +38,57 @@ export function getDensity(arrowCount: number): Density {
   return DENSITIES.find(({ maxCount }) => arrowCount <= maxCount) ?? HIGHEST_DENSITY;
 }
 
-/** Arrows are grouped by how they are painted; the other marks are path data. */
+/** Path data, by how it is painted. */
+export interface ArrowLayer {
+  lines: string;
+  heads: string;
+  startDots: string;
+}
+
 export interface MarkLayers {
-  successArrows: Mark[][];
-  failArrows: Mark[][];
-  neutralArrows: Mark[];
-  goalArrows: Mark[];
+  successArrows: ArrowLayer[];
+  failArrows: ArrowLayer;
+  neutralArrows: ArrowLayer;
+  goalArrows: ArrowLayer;
   shapes: Record<EventOutcome, string>;
   goalRings: string;
   goalDiscs: string;
 }
 
-function findArrowLayer(layers: MarkLayers, { event, outcome }: Mark): Mark[] | undefined {
-  if (event.type === 'goal') return layers.goalArrows;
-  if (outcome === 'none') return layers.neutralArrows;
-  const timeLayers = outcome === 'fail' ? layers.failArrows : layers.successArrows;
-  return timeLayers[Math.floor(event.rangeMinute / MINUTES_PER_LAYER) % TIME_LAYER_COUNT];
+function createArrowLayer(): ArrowLayer {
+  return { lines: '', heads: '', startDots: '' };
 }
 
-/** Sorts `marks` into a fixed number of layers. */
-export function buildMarkLayers(marks: readonly Mark[], markScale: number): MarkLayers {
+function findArrowLayer(layers: MarkLayers, { event, outcome }: Mark): ArrowLayer | undefined {
+  if (event.type === 'goal') return layers.goalArrows;
+  if (outcome === 'fail') return layers.failArrows;
+  if (outcome === 'none') return layers.neutralArrows;
+  return layers.successArrows[Math.floor(event.rangeMinute / MINUTES_PER_LAYER) % SUCCESS_LAYER_COUNT];
+}
+
+/** Joins the paths of `marks` into a fixed number of layers. */
+export function buildMarkLayers(
+  marks: readonly Mark[],
+  { isCompact }: Density,
+  markScale: number,
+): MarkLayers {
   const layers: MarkLayers = {
-    successArrows: Array.from({ length: TIME_LAYER_COUNT }, () => []),
-    failArrows: Array.from({ length: TIME_LAYER_COUNT }, () => []),
-    neutralArrows: [],
-    goalArrows: [],
+    successArrows: Array.from({ length: SUCCESS_LAYER_COUNT }, createArrowLayer),
+    failArrows: createArrowLayer(),
+    neutralArrows: createArrowLayer(),
+    goalArrows: createArrowLayer(),
     shapes: { success: '', fail: '', none: '' },
     goalRings: '',
     goalDiscs: '',
   };
   for (const mark of marks) {
-    if (mark.arrow) findArrowLayer(layers, mark)?.push(mark);
+    const arrow = isCompact ? mark.compactArrow : mark.arrow;
+    const arrowLayer = findArrowLayer(layers, mark);
+    if (arrow && arrowLayer) {
+      arrowLayer.lines += arrow.line;
+      arrowLayer.heads += arrow.head;
+      if (mark.kind === 'arrow' && !isCompact) arrowLayer.startDots += mark.shape;
+    }
     if (mark.event.type === 'goal') {
       layers.goalRings += buildCirclePath(mark.start, mark.radius + GOAL_RING_GAP * markScale);
       layers.goalDiscs += mark.shape;
@@ -77,19 +97,4 @@ export function buildMarkLayers(marks: readonly Mark[], markScale: number): Mark
     }
   }
   return layers;
-}
-
-/** Joins the arrows of one layer into path data. */
-export function joinArrowPaths(
-  marks: readonly Mark[],
-  isCompact: boolean,
-): { lines: string; heads: string; startDots: string } {
-  const paths = { lines: '', heads: '', startDots: '' };
-  for (const mark of marks) {
-    const arrow = isCompact ? mark.compactArrow : mark.arrow;
-    paths.lines += arrow?.line ?? '';
-    paths.heads += arrow?.head ?? '';
-    if (mark.kind === 'arrow' && !isCompact) paths.startDots += mark.shape;
-  }
-  return paths;
 }
