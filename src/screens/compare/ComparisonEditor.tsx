@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ import {
 import { radii, spacing } from '@/config/theme';
 import type { Period } from '@/context/period';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { useSettledValue } from '@/hooks/useSettledValue';
 
 import type { Comparison, SideName } from './comparison';
 import { ComparisonActions } from './ComparisonActions';
@@ -53,8 +52,8 @@ export function ComparisonEditor({
   const { kind, categories } = comparison;
   const { range } = period;
   const stats = useMemo(() => groupStats(kind, categories), [kind, categories]);
-  // The long card below the fold catches up when a drag rests.
-  const settledRange = useSettledValue(range);
+  // The long card below the fold may lag behind a drag.
+  const deferredRange = useDeferredValue(range);
   const getRange = useLatestCallback(() => range);
   const isOneMatch = comparison.left.matchId === comparison.right.matchId;
 
@@ -83,7 +82,7 @@ export function ComparisonEditor({
       {stats.other.length > 0 && (
         <>
           <SectionHeading title={t('compare.otherStats')} />
-          <StatsCard subjects={subjects} stats={stats.other} range={settledRange} />
+          <StatsCard subjects={subjects} stats={stats.other} range={deferredRange} />
         </>
       )}
     </>

@@ -57,7 +57,7 @@ describe('the period', () => {
 
     dragRange('timeline', FULL_TIME_X, HALFTIME_X);
 
-    expect(await screen.findByLabelText('Shots: 1 to 0')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Shots: 1 to 0')).toBeOnTheScreen();
   });
 
   test('"1st v 2nd half" shows both halves in one row', async () => {

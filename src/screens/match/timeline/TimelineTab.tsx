@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
@@ -10,7 +10,6 @@ import { spacing } from '@/config/theme';
 import { findPeriodPreset, setPeriod, type Period } from '@/context/period';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePeriod } from '@/hooks/usePeriod';
-import { useSettledValue } from '@/hooks/useSettledValue';
 import { hasFullCoverage } from '@/utils/matchStatus';
 
 import { useHubMatch, useScoreboardLayout } from '../HubContext';
@@ -41,8 +40,8 @@ function TimelineContent(): ReactElement {
   const { match, analysis } = data;
   const isWide = useIsWide();
   const period = usePeriod(match.id);
-  // The chart and the key stats follow a drag at once; the long lists below them catch up when it rests.
-  const settledPeriod = useSettledValue(period);
+  // The chart and the key stats follow a drag at once; the long lists below them catch up when it slows.
+  const deferredPeriod = useDeferredValue(period);
   const handleChange = useCallback((newPeriod: Period) => setPeriod(match.id, newPeriod), [match.id]);
   const markers = useMemo(() => listMarkers(analysis), [analysis]);
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);
@@ -74,7 +73,7 @@ function TimelineContent(): ReactElement {
   );
   const events = hasTimeline && (
     <>
-      <EventList data={data} markers={markers} range={settledPeriod.range} onSelect={setSelectedEventId} />
+      <EventList data={data} markers={markers} range={deferredPeriod.range} onSelect={setSelectedEventId} />
       <ShootoutCard data={data} />
     </>
   );
@@ -92,7 +91,7 @@ function TimelineContent(): ReactElement {
         right={
           <>
             {isWide && keyStats}
-            {hasFullCoverage(match) && <MoreStats data={data} period={settledPeriod} />}
+            {hasFullCoverage(match) && <MoreStats data={data} period={deferredPeriod} />}
             <MatchInfo match={match} />
           </>
         }
