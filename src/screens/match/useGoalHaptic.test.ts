@@ -34,3 +34,7 @@ test('a disallowed goal plays nothing', () => {
 test('catching up with a match that has finished plays nothing', () => {
   expect(countHaptics(buildLiveMatch(0), buildMatch({ awayScore: 3 }))).toBe(0);
 });
+
+test('a stored live match that catches up with an earlier goal plays nothing', () => {
+  expect(countHaptics({ ...buildLiveMatch(0), minute: 10 }, { ...buildLiveMatch(1), minute: 40 })).toBe(0);
+});
