@@ -12,13 +12,13 @@ export async function layOutView(testId: string, width: number) {
   fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
 }
 
-export function dragRange(control: RangeControl, fromX: number, toX: number) {
+export function dragRange(control: RangeControl, fromX: number, ...moveXs: number[]) {
   act(() =>
     fireGestureHandler(getByGestureTestId(`${control}-pan`), [
       { state: State.BEGAN, x: fromX },
       { state: State.ACTIVE, x: fromX },
-      { state: State.ACTIVE, x: toX, numberOfPointers: 1 },
-      { state: State.END, x: toX },
+      ...moveXs.map((x) => ({ state: State.ACTIVE, x, numberOfPointers: 1 })),
+      { state: State.END, x: moveXs.at(-1) },
     ]),
   );
 }

@@ -35,6 +35,14 @@ test('dragging the start handle to half-time selects the second half', async () 
   expect(onChange).toHaveBeenLastCalledWith(PERIOD_PRESETS.secondHalf);
 });
 
+test('touch moves within one frame change the period once', async () => {
+  const onChange = await renderBar();
+
+  dragRange('period-bar', KICKOFF_X, 80, 140, SECOND_HALF_X);
+
+  expect(onChange.mock.calls).toEqual([[PERIOD_PRESETS.secondHalf]]);
+});
+
 test('a pinch selects the minutes between the fingers', async () => {
   const onChange = await renderBar();
 

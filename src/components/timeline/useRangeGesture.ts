@@ -3,6 +3,7 @@ import { useMemo, useRef } from 'react';
 import { Gesture, State, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { FULL_MATCH_PERIOD, type Period } from '@/context/period';
+import { useFrameThrottledCallback } from '@/hooks/useFrameThrottledCallback';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { areRangesEqual, clampRange, findRangePreset, type MinuteRange } from '@/stats';
 
@@ -40,15 +41,17 @@ export function useRangeGesture({ name, scale, inset, period, onChange }: RangeG
     const isFullMatch = findRangePreset(range, scale.lastMinute) === 'fullMatch';
     onChange(isFullMatch ? FULL_MATCH_PERIOD : { range, isComparingHalves: false });
   });
+  // Touch events can outnumber frames, and each new range is a synchronous render.
+  const { schedule: scheduleRange, flush: flushRange } = useFrameThrottledCallback(selectRange);
   const beginDrag = useLatestCallback((x: number) => {
     dragOriginRef.current = { x, range: period.range };
   });
   const updateDrag = useLatestCallback((x: number) => {
     const origin = dragOriginRef.current;
-    selectRange(getDraggedRange(scale, origin.range, origin.x, x));
+    scheduleRange(getDraggedRange(scale, origin.range, origin.x, x));
   });
   const updatePinch = useLatestCallback((firstX: number, secondX: number) =>
-    selectRange(getRangeBetween(scale, firstX, secondX)),
+    scheduleRange(getRangeBetween(scale, firstX, secondX)),
   );
 
   const gesture = useMemo(() => {
@@ -61,15 +64,17 @@ export function useRangeGesture({ name, scale, inset, period, onChange }: RangeG
       .onBegin(({ x }) => beginDrag(x - inset))
       .onUpdate(({ x, numberOfPointers }) => {
         if (numberOfPointers === 1) updateDrag(x - inset);
-      });
+      })
+      .onFinalize(flushRange);
     const pinch = Gesture.Pinch()
       .withTestId(`${name}-pinch`)
       .runOnJS(true)
       .onTouchesMove(({ state, allTouches: [first, second] }) => {
         if (state === State.ACTIVE && first && second) updatePinch(first.x - inset, second.x - inset);
-      });
+      })
+      .onFinalize(flushRange);
     return Gesture.Simultaneous(pan, pinch);
-  }, [name, inset, beginDrag, updateDrag, updatePinch]);
+  }, [name, inset, beginDrag, updateDrag, updatePinch, flushRange]);
 
   return { gesture, selectRange };
 }
