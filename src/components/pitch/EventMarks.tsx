@@ -5,7 +5,8 @@ import type { EventOutcome } from '@/api/generated';
 import { pitchColours } from '@/config/theme';
 import type { AnalyzedEvent } from '@/stats';
 
-import { buildMarkLayers, getDensity, type ArrowLayer } from './markLayers';
+import { Arrows } from './Arrows';
+import { buildMarkLayers, getDensity } from './markLayers';
 import { layOutMarks } from './marks';
 import type { PitchProjection } from './projection';
 
@@ -17,32 +18,6 @@ export const OUTCOME_COLOURS: Record<EventOutcome, string> = {
 
 /** Skips a path whose data has not changed, which is most of them during a period drag. */
 const MemoizedPath = memo(Path);
-
-interface ArrowsProps extends ArrowLayer {
-  outcome: EventOutcome;
-  opacity: number;
-  lineWidth: number;
-}
-
-const Arrows = memo(function Arrows({ lines, heads, startDots, outcome, opacity, lineWidth }: ArrowsProps) {
-  const colour = OUTCOME_COLOURS[outcome];
-  const stroke = { fill: 'none', stroke: colour, strokeOpacity: opacity, strokeWidth: lineWidth };
-  if (outcome === 'fail') {
-    return (
-      <>
-        <Path d={lines} {...stroke} strokeDasharray={[lineWidth * 3, lineWidth * 2.4]} />
-        <Path d={startDots} {...stroke} />
-        <Path d={heads} fill={colour} fillOpacity={opacity} />
-      </>
-    );
-  }
-  return (
-    <>
-      <Path d={lines} {...stroke} />
-      <Path d={heads + startDots} fill={colour} fillOpacity={opacity} />
-    </>
-  );
-});
 
 interface EventMarksProps {
   events: readonly AnalyzedEvent[];
@@ -63,17 +38,27 @@ export const EventMarks = memo(function EventMarks({
   const { markScale } = projection;
   const marks = layOutMarks(events, projection);
   const density = getDensity(marks.filter(({ end }) => end !== null).length / zoom ** 2);
-  const layers = buildMarkLayers(marks.slice(0, visibleCount), density, markScale);
-  const lineWidth = density.lineWidth * markScale;
+  const layers = buildMarkLayers(marks.slice(0, visibleCount), markScale);
+  const { opacity, isCompact } = density;
+  const arrowStyle = { opacity, isCompact, lineWidth: density.lineWidth * markScale };
   const solidEdge = { stroke: pitchColours.grass, strokeWidth: 0.6 * markScale };
   const hollowEdge = { strokeWidth: 1.4 * markScale, strokeLinejoin: 'round' } as const;
   return (
     <>
       {layers.successArrows.map((layer, index) => (
-        <Arrows key={index} {...layer} outcome="success" opacity={density.opacity} lineWidth={lineWidth} />
+        <Arrows key={index} marks={layer} {...arrowStyle} colour={OUTCOME_COLOURS.success} />
       ))}
-      <Arrows {...layers.neutralArrows} outcome="none" opacity={density.opacity} lineWidth={lineWidth} />
-      <Arrows {...layers.failArrows} outcome="fail" opacity={density.failureOpacity} lineWidth={lineWidth} />
+      <Arrows marks={layers.neutralArrows} {...arrowStyle} colour={OUTCOME_COLOURS.none} />
+      {layers.failArrows.map((layer, index) => (
+        <Arrows
+          key={index}
+          marks={layer}
+          {...arrowStyle}
+          colour={OUTCOME_COLOURS.fail}
+          opacity={density.failureOpacity}
+          isDashed
+        />
+      ))}
       <MemoizedPath d={layers.shapes.none} fill={pitchColours.label} {...solidEdge} />
       <MemoizedPath
         d={layers.shapes.fail}
@@ -83,7 +68,13 @@ export const EventMarks = memo(function EventMarks({
         {...hollowEdge}
       />
       <MemoizedPath d={layers.shapes.success} fill={pitchColours.success} {...solidEdge} />
-      <Arrows {...layers.goalArrows} outcome="success" opacity={1} lineWidth={1.3 * markScale} />
+      <Arrows
+        marks={layers.goalArrows}
+        isCompact={isCompact}
+        colour={OUTCOME_COLOURS.success}
+        opacity={1}
+        lineWidth={1.3 * markScale}
+      />
       <MemoizedPath
         d={layers.goalRings}
         fill={pitchColours.grass}

@@ -4,10 +4,10 @@ import { GOAL_RING_GAP, type Mark } from './marks';
 import { buildCirclePath } from './paths';
 
 /**
- * One path is painted once, so its lines do not brighten where they cross. Successful arrows are therefore
- * split over several paths, and by minute, so that a period drag changes one path at a time.
+ * One path is painted once, so its lines do not brighten where they cross. Arrows are therefore split
+ * over several paths, and by minute, so that a period drag changes one layer of each outcome at a time.
  */
-const SUCCESS_LAYER_COUNT = 8;
+const MINUTE_LAYER_COUNT = 8;
 const MINUTES_PER_LAYER = 12;
 
 export interface Density {
@@ -38,57 +38,41 @@ export function getDensity(arrowCount: number): Density {
   return DENSITIES.find(({ maxCount }) => arrowCount <= maxCount) ?? HIGHEST_DENSITY;
 }
 
-/** Path data, by how it is painted. */
-export interface ArrowLayer {
-  lines: string;
-  heads: string;
-  startDots: string;
-}
-
 export interface MarkLayers {
-  successArrows: ArrowLayer[];
-  failArrows: ArrowLayer;
-  neutralArrows: ArrowLayer;
-  goalArrows: ArrowLayer;
+  successArrows: Mark[][];
+  failArrows: Mark[][];
+  neutralArrows: Mark[];
+  goalArrows: Mark[];
+  /** The remaining layers are path data. */
   shapes: Record<EventOutcome, string>;
   goalRings: string;
   goalDiscs: string;
 }
 
-function createArrowLayer(): ArrowLayer {
-  return { lines: '', heads: '', startDots: '' };
+function createMinuteLayers(): Mark[][] {
+  return Array.from({ length: MINUTE_LAYER_COUNT }, () => []);
 }
 
-function findArrowLayer(layers: MarkLayers, { event, outcome }: Mark): ArrowLayer | undefined {
+function findArrowLayer(layers: MarkLayers, { event, outcome }: Mark): Mark[] | undefined {
   if (event.type === 'goal') return layers.goalArrows;
-  if (outcome === 'fail') return layers.failArrows;
   if (outcome === 'none') return layers.neutralArrows;
-  return layers.successArrows[Math.floor(event.rangeMinute / MINUTES_PER_LAYER) % SUCCESS_LAYER_COUNT];
+  const minuteLayers = outcome === 'fail' ? layers.failArrows : layers.successArrows;
+  return minuteLayers[Math.floor(event.rangeMinute / MINUTES_PER_LAYER) % MINUTE_LAYER_COUNT];
 }
 
-/** Joins the paths of `marks` into a fixed number of layers. */
-export function buildMarkLayers(
-  marks: readonly Mark[],
-  { isCompact }: Density,
-  markScale: number,
-): MarkLayers {
+/** Sorts `marks` into a fixed number of layers. */
+export function buildMarkLayers(marks: readonly Mark[], markScale: number): MarkLayers {
   const layers: MarkLayers = {
-    successArrows: Array.from({ length: SUCCESS_LAYER_COUNT }, createArrowLayer),
-    failArrows: createArrowLayer(),
-    neutralArrows: createArrowLayer(),
-    goalArrows: createArrowLayer(),
+    successArrows: createMinuteLayers(),
+    failArrows: createMinuteLayers(),
+    neutralArrows: [],
+    goalArrows: [],
     shapes: { success: '', fail: '', none: '' },
     goalRings: '',
     goalDiscs: '',
   };
   for (const mark of marks) {
-    const arrow = isCompact ? mark.compactArrow : mark.arrow;
-    const arrowLayer = findArrowLayer(layers, mark);
-    if (arrow && arrowLayer) {
-      arrowLayer.lines += arrow.line;
-      arrowLayer.heads += arrow.head;
-      if (mark.kind === 'arrow' && !isCompact) arrowLayer.startDots += mark.shape;
-    }
+    if (mark.arrow) findArrowLayer(layers, mark)?.push(mark);
     if (mark.event.type === 'goal') {
       layers.goalRings += buildCirclePath(mark.start, mark.radius + GOAL_RING_GAP * markScale);
       layers.goalDiscs += mark.shape;

@@ -15,7 +15,7 @@ function layOut(events: MatchEvent[]) {
 }
 
 function buildLayers(events: MatchEvent[]) {
-  return buildMarkLayers(layOut(events), getDensity(events.length), 1);
+  return buildMarkLayers(layOut(events), 1);
 }
 
 describe('layOutMarks', () => {
@@ -66,8 +66,8 @@ describe('buildMarkLayers', () => {
   it('keeps failed arrows apart from successful ones', () => {
     const layers = buildLayers([buildEvent({ ...PASS, outcome: 'fail' })]);
 
-    expect(layers.failArrows.lines).not.toBe('');
-    expect(layers.successArrows.map(({ lines }) => lines).join('')).toBe('');
+    expect(layers.failArrows.flat()).toHaveLength(1);
+    expect(layers.successArrows.flat()).toEqual([]);
   });
 
   it('rings a goal and no other shot', () => {
@@ -85,6 +85,6 @@ describe('buildMarkLayers', () => {
     const before = buildLayers(passes.slice(0, 3)).successArrows;
     const after = buildLayers(passes).successArrows;
 
-    expect(after.filter(({ lines }, index) => lines !== before[index]!.lines)).toHaveLength(1);
+    expect(after.filter((marks, index) => marks.length !== before[index]!.length)).toHaveLength(1);
   });
 });

@@ -75,12 +75,10 @@ function buildMark(event: AnalyzedEvent, { project, markScale }: PitchProjection
 /** Events and projections are immutable, so a period drag reuses every mark that it has already drawn. */
 const marksByProjection = new WeakMap<PitchProjection, WeakMap<AnalyzedEvent, Mark>>();
 
-function getMark(event: AnalyzedEvent, projection: PitchProjection): Mark {
+function getMarkCache(projection: PitchProjection): WeakMap<AnalyzedEvent, Mark> {
   let marksByEvent = marksByProjection.get(projection);
   if (!marksByEvent) marksByProjection.set(projection, (marksByEvent = new WeakMap()));
-  let mark = marksByEvent.get(event);
-  if (!mark) marksByEvent.set(event, (mark = buildMark(event, projection)));
-  return mark;
+  return marksByEvent;
 }
 
 function isDrawnAsShot(event: AnalyzedEvent): boolean {
@@ -125,5 +123,10 @@ function layOutShots(shots: readonly AnalyzedEvent[], projection: PitchProjectio
 /** Returns the marks of `events`, in the same order. */
 export function layOutMarks(events: readonly AnalyzedEvent[], projection: PitchProjection): Mark[] {
   const shotMarks = layOutShots(events.filter(isDrawnAsShot), projection);
-  return events.map((event) => shotMarks.get(event) ?? getMark(event, projection));
+  const markCache = getMarkCache(projection);
+  return events.map((event) => {
+    let mark = markCache.get(event) ?? shotMarks.get(event);
+    if (!mark) markCache.set(event, (mark = buildMark(event, projection)));
+    return mark;
+  });
 }
