@@ -9,6 +9,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { fixedColours, pitchColours, radii, spacing } from '@/config/theme';
 import { getPeriod } from '@/context/period';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { useDebouncedRange } from '@/hooks/usePeriod';
 import { selectEvents, type AnalyzedEvent, type MinuteRange } from '@/stats';
 import { findPlayer } from '@/utils/players';
 
@@ -59,35 +60,45 @@ export function Board({ projection, selectedEventId, onSelectEvent, ...source }:
     [handleTap],
   );
 
-  const renderPitch = (events: readonly AnalyzedEvent[]): ReactElement => {
-    const selectedMark = findSelectedMark(events, projection, selectedEventId);
-    const summary = t('chalkboard.summary', {
-      subject: getSubjectName(filter, data),
-      counts: summarizeEvents(events, filter.categories),
-    });
+  const renderDrawing = (events: readonly AnalyzedEvent[]): ReactElement => (
+    <Drawing
+      events={events}
+      zone={filter.zone}
+      selectedMark={findSelectedMark(events, projection, selectedEventId)}
+      projection={projection}
+    />
+  );
+  const renderOverlay = (events: readonly AnalyzedEvent[]): ReactElement | undefined => {
+    if (events.length === 0) return <EmptyLabel />;
+    const mark = findSelectedMark(events, projection, selectedEventId);
     return (
-      <>
-        <Pitch testID="chalkboard-pitch" projection={projection} summary={summary}>
-          <Drawing events={events} zone={filter.zone} selectedMark={selectedMark} projection={projection} />
-        </Pitch>
-        {events.length === 0 && <EmptyLabel />}
-        {selectedMark && (
-          <Callout
-            key={selectedEventId}
-            mark={selectedMark}
-            player={findPlayer(data.playersById, selectedMark.event.playerId)}
-            projection={projection}
-          />
-        )}
-      </>
+      mark && (
+        <Callout
+          key={selectedEventId}
+          mark={mark}
+          player={findPlayer(data.playersById, mark.event.playerId)}
+          projection={projection}
+        />
+      )
     );
   };
+  const debouncedRange = useDebouncedRange(data.match.id);
+  const summary = t('chalkboard.summary', {
+    subject: getSubjectName(filter, data),
+    counts: summarizeEvents(
+      selectEvents(data.analysis, filter, fixedRange ?? debouncedRange),
+      filter.categories,
+    ),
+  });
 
   return (
     <>
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View collapsable={false}>
-          <PeriodEvents source={source}>{renderPitch}</PeriodEvents>
+          <Pitch testID="chalkboard-pitch" projection={projection} summary={summary}>
+            <PeriodEvents source={source}>{renderDrawing}</PeriodEvents>
+          </Pitch>
+          <PeriodEvents source={source}>{renderOverlay}</PeriodEvents>
         </View>
       </GestureDetector>
       <Touchable

@@ -1,12 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeCount, describeHeadline } from '@/components/pitch';
 import { InfoButton, SectionHeading } from '@/components/ui';
 import type { MatchData } from '@/hooks/useMatch';
-import { selectEvents, type EventFilter, type MinuteRange } from '@/stats';
-
-import { useListRange } from './useListRange';
+import { useDebouncedRange } from '@/hooks/usePeriod';
+import { selectEvents, type EventFilter } from '@/stats';
 
 const EXPLAINED_CATEGORIES = ['passes', 'shots', 'chances'] as const;
 
@@ -15,14 +14,11 @@ interface EventHeadingProps {
   filter: EventFilter;
 }
 
-const RangeHeading = memo(function RangeHeading({
-  data,
-  filter,
-  range,
-}: EventHeadingProps & { range: MinuteRange }): ReactElement {
+/** The count and main figure of the listed events. */
+export function EventHeading({ data, filter }: EventHeadingProps): ReactElement {
   const { t } = useTranslation();
   const { categories } = filter;
-  const events = selectEvents(data.analysis, filter, range);
+  const events = selectEvents(data.analysis, filter, useDebouncedRange(data.match.id));
   const topics = [
     ...EXPLAINED_CATEGORIES.filter((category) => categories.includes(category)),
     'marks' as const,
@@ -35,9 +31,4 @@ const RangeHeading = memo(function RangeHeading({
       trailing={<InfoButton title={t('chalkboard.title')} explanation={explanation} />}
     />
   );
-});
-
-/** The count and main figure of the listed events. */
-export function EventHeading(props: EventHeadingProps): ReactElement {
-  return <RangeHeading {...props} range={useListRange(props.data.match.id)} />;
 }

@@ -5,13 +5,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card, Divider } from '@/components/ui';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { useDebouncedRange } from '@/hooks/usePeriod';
 import { selectEvents, type AnalyzedEvent, type MinuteRange } from '@/stats';
 import { findPlayer } from '@/utils/players';
 
 import { EventRow } from './EventRow';
 import { NoEvents } from './NoEvents';
 import type { FilterProps, SelectionProps } from './types';
-import { useListRange } from './useListRange';
 
 const NO_POSITION_ANCHOR = { disabled: true };
 
@@ -80,7 +80,7 @@ const RangeEventList = memo(function RangeEventList({
 
 /** The chalkboard's events as rows. It fills its parent, and scrolls to the mark that is tapped. */
 export function EventList(props: EventListProps): ReactElement {
-  const range = useListRange(props.data.match.id);
+  const range = useDebouncedRange(props.data.match.id);
   // The rows mount in a later render, so that they do not delay the pitch.
   const isReady = useDeferredValue(true, false);
   return isReady ? <RangeEventList {...props} range={range} /> : <Card style={styles.card} />;

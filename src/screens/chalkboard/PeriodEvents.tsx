@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import type { MatchData } from '@/hooks/useMatch';
 import { usePeriod } from '@/hooks/usePeriod';
-import { selectEvents, type AnalyzedEvent, type EventFilter, type MinuteRange } from '@/stats';
+import {
+  FULL_MATCH_RANGE,
+  isInRange,
+  selectEvents,
+  type AnalyzedEvent,
+  type EventFilter,
+  type MinuteRange,
+} from '@/stats';
 
 export interface EventSource {
   data: MatchData;
@@ -22,5 +29,9 @@ export function PeriodEvents({
   children,
 }: PeriodEventsProps): ReactNode {
   const { range } = usePeriod(data.match.id);
-  return children(selectEvents(data.analysis, filter, fixedRange ?? range));
+  const matchEvents = useMemo(
+    () => selectEvents(data.analysis, filter, FULL_MATCH_RANGE),
+    [data.analysis, filter],
+  );
+  return children(matchEvents.filter(({ rangeMinute }) => isInRange(rangeMinute, fixedRange ?? range)));
 }
