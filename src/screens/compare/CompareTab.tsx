@@ -5,10 +5,23 @@ import { usePeriod } from '@/hooks/usePeriod';
 import type { HubTabProps } from '@/navigation/types';
 
 import { useHubMatch } from '../match/HubContext';
+import type { Comparison } from './comparison';
 import { ComparisonEditor } from './ComparisonEditor';
 import { createComparison } from './subjects';
 
-export function CompareTab({ route: { params } }: HubTabProps<'Compare'>): ReactElement {
+/** An edited comparison, and the params that it started from. */
+export interface ComparisonDraft {
+  params: HubTabProps<'Compare'>['route']['params'];
+  comparison: Comparison;
+}
+
+interface CompareTabProps extends HubTabProps<'Compare'> {
+  /** The hub holds this, because its tabs unmount while the match reloads. */
+  draft?: ComparisonDraft;
+  onDraftChange?: (draft: ComparisonDraft) => void;
+}
+
+export function CompareTab({ route: { params }, draft, onDraftChange }: CompareTabProps): ReactElement {
   const data = useHubMatch();
   const matchId = data.match.id;
   const period = usePeriod(matchId);
@@ -16,10 +29,11 @@ export function CompareTab({ route: { params } }: HubTabProps<'Compare'>): React
   const playerId = params && data.playersById.has(params.playerId) ? params.playerId : undefined;
 
   // Each "Compare with…" brings a new params object, and starts the editor afresh.
+  const draftComparison = !playerId || draft?.params === params ? draft?.comparison : undefined;
   const [request, setRequest] = useState(() => ({
     params,
     key: 0,
-    comparison: createComparison(data, playerId),
+    comparison: draftComparison ?? createComparison(data, playerId),
   }));
   if (playerId && params !== request.params) {
     setRequest({ params, key: request.key + 1, comparison: createComparison(data, playerId) });
@@ -29,8 +43,9 @@ export function CompareTab({ route: { params } }: HubTabProps<'Compare'>): React
     <ComparisonEditor
       key={request.key}
       initialComparison={request.comparison}
-      initialPickerSide={request.comparison.kind === 'player' ? 'right' : undefined}
+      initialPickerSide={request.comparison.kind === 'player' && !draftComparison ? 'right' : undefined}
       hubMatchId={matchId}
+      onComparisonChange={(comparison) => onDraftChange?.({ params, comparison })}
       period={period}
       onPeriodChange={(newPeriod) => setPeriod(matchId, newPeriod)}
     />

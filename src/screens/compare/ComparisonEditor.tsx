@@ -33,6 +33,7 @@ interface ComparisonEditorProps {
   initialPickerSide?: SideName;
   /** The match whose hub is open, if any. */
   hubMatchId?: string;
+  onComparisonChange?: (comparison: Comparison) => void;
   period: Period;
   onPeriodChange: (period: Period) => void;
 }
@@ -42,11 +43,16 @@ export function ComparisonEditor({
   initialComparison,
   initialPickerSide,
   hubMatchId,
+  onComparisonChange,
   period,
   onPeriodChange,
 }: ComparisonEditorProps): ReactElement {
   const { t } = useTranslation();
   const [comparison, setComparison] = useState(initialComparison);
+  const changeComparison = useLatestCallback((newComparison: Comparison) => {
+    setComparison(newComparison);
+    onComparisonChange?.(newComparison);
+  });
   const [pickerSide, setPickerSide] = useState(initialPickerSide);
   const query = useSubjects(comparison);
   const { kind, categories } = comparison;
@@ -59,7 +65,7 @@ export function ComparisonEditor({
 
   const renderBoards = (subjects: Subjects): ReactElement => (
     <>
-      <ComparisonControls comparison={comparison} subjects={subjects} onChange={setComparison} />
+      <ComparisonControls comparison={comparison} subjects={subjects} onChange={changeComparison} />
       <View style={styles.row}>
         {SIDE_NAMES.map((side) => (
           <SideCard
@@ -109,7 +115,7 @@ export function ComparisonEditor({
         <Button
           variant="secondary"
           label={t('compare.reset')}
-          onPress={() => setComparison(initialComparison)}
+          onPress={() => changeComparison(initialComparison)}
           style={styles.reset}
         />
       )}
@@ -119,7 +125,7 @@ export function ComparisonEditor({
           selectedSide={comparison[pickerSide]}
           firstMatchId={hubMatchId ?? comparison[pickerSide].matchId}
           onSelect={(side) => {
-            setComparison({ ...comparison, [pickerSide]: side });
+            changeComparison({ ...comparison, [pickerSide]: side });
             setPickerSide(undefined);
           }}
           onClose={() => setPickerSide(undefined)}

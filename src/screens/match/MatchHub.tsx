@@ -8,7 +8,7 @@ import type { HubTabParamList } from '@/navigation/types';
 
 import { BuildUpsTab } from '../buildUps/BuildUpsTab';
 import { ChalkboardTab } from '../chalkboard/ChalkboardTab';
-import { CompareTab } from '../compare/CompareTab';
+import { CompareTab, type ComparisonDraft } from '../compare/CompareTab';
 import { PlayersTab } from '../players/PlayersTab';
 import { HubHeader } from './header/HubHeader';
 import { HubMatchContext, ScoreboardLayoutContext } from './HubContext';
@@ -31,6 +31,7 @@ interface MatchHubProps {
 }
 
 export function MatchHub({ data, hasChalkboard, updatedAt, fallback }: MatchHubProps): ReactElement {
+  const [comparisonDraft, setComparisonDraft] = useState<ComparisonDraft>();
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -41,7 +42,9 @@ export function MatchHub({ data, hasChalkboard, updatedAt, fallback }: MatchHubP
     >
       <Tabs.Screen name="Timeline" component={TimelineTab} />
       {hasChalkboard && <Tabs.Screen name="Chalkboard" component={ChalkboardTab} />}
-      <Tabs.Screen name="Compare" component={CompareTab} />
+      <Tabs.Screen name="Compare">
+        {(props) => <CompareTab {...props} draft={comparisonDraft} onDraftChange={setComparisonDraft} />}
+      </Tabs.Screen>
       <Tabs.Screen name="Players" component={PlayersTab} />
       <Tabs.Screen name="BuildUps" component={BuildUpsTab} />
     </Tabs.Navigator>

@@ -4,7 +4,14 @@ import { getPeriod, FULL_MATCH_PERIOD } from '@/context/period';
 import { takePendingAction } from '@/hooks/useAccess';
 import { saveEntitlement } from '@/storage/entitlement';
 import { usePreferencesStore } from '@/storage/preferences';
-import { buildCompetition, buildEvent, buildMatch, buildPlayer, MATCH_ID } from '@/testing/builders';
+import {
+  AWAY_TEAM_ID,
+  buildCompetition,
+  buildEvent,
+  buildMatch,
+  buildPlayer,
+  MATCH_ID,
+} from '@/testing/builders';
 import { buildEntitlement } from '@/testing/render';
 import { renderHub } from '@/testing/renderHub';
 
@@ -83,6 +90,18 @@ test('raising the TV delay keeps the selected tab', async () => {
   act(() => void usePreferencesStore.setState({ tvDelaySeconds: 120 }));
 
   expect(await screen.findByRole('tab', { name: 'Players' })).toBeSelected();
+});
+
+test('raising the TV delay keeps an unsaved comparison', async () => {
+  const players = [buildPlayer(), buildPlayer({ id: 'away-9', teamId: AWAY_TEAM_ID })];
+  const server = renderHub({ players }, 'full');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Compare' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Players' }));
+  server.latencyMs = 100;
+
+  act(() => void usePreferencesStore.setState({ tvDelaySeconds: 120 }));
+
+  expect(await screen.findByRole('radio', { name: 'Players' })).toBeChecked();
 });
 
 test('closing the match resets its period', async () => {
