@@ -8,6 +8,7 @@ import type { Services } from '@/services/types';
 import { fakeBilling } from './billing/fakeBilling';
 import { DevApp } from './DevApp';
 import { getServerPort } from './ports';
+import { preserveCoveredScreenLayout } from './services/coveredScreens';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each set of services loads only on its own platform. */
 function createPlatformServices() {
@@ -28,5 +29,7 @@ function getServerUrl(): string {
 }
 
 const services: Services = { ...createPlatformServices(), serverUrl: getServerUrl(), billing: fakeBilling };
+
+if (Platform.OS === 'web') preserveCoveredScreenLayout();
 
 registerRootComponent(() => createElement(DevApp, { services }));

@@ -123,3 +123,16 @@ test.describe('filters', () => {
     await expect(page.getByTestId('event-row')).toHaveCount(3);
   });
 });
+
+test('the event list keeps its scroll position under another screen', async ({ page }) => {
+  await openChalkboard(page, 'showcase');
+  await tapPitch(page, { x: 50, y: 50 });
+  const selectedRow = page.getByTestId('event-list').locator('[aria-selected="true"]');
+  await expect(selectedRow).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Expand the pitch' }).tap();
+  await expect(page.getByTestId('zoom-pitch')).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await expect(selectedRow).toBeInViewport();
+});
