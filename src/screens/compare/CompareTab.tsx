@@ -33,7 +33,7 @@ export function CompareTab({ route: { params }, draft, onDraftChange }: CompareT
   const [request, setRequest] = useState(() => ({
     params,
     key: 0,
-    comparison: draftComparison ?? createComparison(data, playerId),
+    comparison: createComparison(data, playerId),
   }));
   if (playerId && params !== request.params) {
     setRequest({ params, key: request.key + 1, comparison: createComparison(data, playerId) });
@@ -43,6 +43,7 @@ export function CompareTab({ route: { params }, draft, onDraftChange }: CompareT
     <ComparisonEditor
       key={request.key}
       initialComparison={request.comparison}
+      draftComparison={draftComparison}
       initialPickerSide={request.comparison.kind === 'player' && !draftComparison ? 'right' : undefined}
       hubMatchId={matchId}
       onComparisonChange={(comparison) => onDraftChange?.({ params, comparison })}

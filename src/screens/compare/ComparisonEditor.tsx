@@ -28,7 +28,10 @@ import { getLastMinute, useSubjects, type Subjects } from './useSubjects';
 const SIDE_NAMES = ['left', 'right'] as const;
 
 interface ComparisonEditorProps {
+  /** What Reset returns to. */
   initialComparison: Comparison;
+  /** An earlier edit of `initialComparison` to resume. */
+  draftComparison?: Comparison;
   /** The side whose picker is open at first. */
   initialPickerSide?: SideName;
   /** The match whose hub is open, if any. */
@@ -41,6 +44,7 @@ interface ComparisonEditorProps {
 /** The body of Compare, shared by the hub's tab and a reopened saved comparison. */
 export function ComparisonEditor({
   initialComparison,
+  draftComparison,
   initialPickerSide,
   hubMatchId,
   onComparisonChange,
@@ -48,7 +52,7 @@ export function ComparisonEditor({
   onPeriodChange,
 }: ComparisonEditorProps): ReactElement {
   const { t } = useTranslation();
-  const [comparison, setComparison] = useState(initialComparison);
+  const [comparison, setComparison] = useState(draftComparison ?? initialComparison);
   const changeComparison = useLatestCallback((newComparison: Comparison) => {
     setComparison(newComparison);
     onComparisonChange?.(newComparison);
