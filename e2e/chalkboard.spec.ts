@@ -129,6 +129,7 @@ test('the event list keeps its scroll position under another screen', async ({ p
   await tapPitch(page, { x: 50, y: 50 });
   const selectedRow = page.getByTestId('event-list').locator('[aria-selected="true"]');
   await expect(selectedRow).toBeInViewport();
+  await expect(page.getByTestId('event-list')).not.toHaveJSProperty('scrollTop', 0);
 
   await page.getByRole('button', { name: 'Expand the pitch' }).tap();
   await expect(page.getByTestId('zoom-pitch')).toBeVisible();
