@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -9,8 +10,9 @@ const PULSE_ANIMATION = {
   animationIterationCount: 'infinite',
 } as const;
 
-/** A view that fades in and out, unless the user prefers reduced motion. */
+/** A view that fades in and out, unless the user prefers reduced motion or another screen covers it. */
 export function Pulse({ style, ...props }: ViewProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  return <Animated.View style={[style, !isMotionReduced && PULSE_ANIMATION]} {...props} />;
+  const isFocused = useIsFocused();
+  return <Animated.View style={[style, isFocused && !isMotionReduced && PULSE_ANIMATION]} {...props} />;
 }
