@@ -28,8 +28,10 @@ export function CompareTab({ route: { params }, draft, onDraftChange }: CompareT
   // A link can name any player, and the params remain when a link replaces the match.
   const playerId = params && data.playersById.has(params.playerId) ? params.playerId : undefined;
 
-  // Each "Compare with…" brings a new params object, and starts the editor afresh.
+  // A draft from before the latest "Compare with…" is not resumed.
   const draftComparison = !playerId || draft?.params === params ? draft?.comparison : undefined;
+
+  // Each "Compare with…" brings a new params object, and starts the editor afresh.
   const [request, setRequest] = useState(() => ({
     params,
     key: 0,
