@@ -8,11 +8,11 @@ function openMatch() {
   return renderHook(() => usePeriodReset('match-1'));
 }
 
-test('closing the match resets its period', () => {
-  const { unmount } = openMatch();
+test('closing the last of two screens of the match resets its period', () => {
+  const screens = [openMatch(), openMatch()];
   setPeriod('match-1', PERIOD_PRESETS.firstHalf);
 
-  unmount();
+  for (const { unmount } of screens) unmount();
 
   expect(getPeriod('match-1')).toBe(FULL_MATCH_PERIOD);
 });
