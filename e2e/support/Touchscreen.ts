@@ -11,6 +11,8 @@ export interface FingerPath {
 }
 
 const DEFAULT_STEP_COUNT = 12;
+/** Chromium starts a fling when a moving finger lifts, and then suppresses the click of the next tap. */
+const RELEASE_DELAY_MS = 150;
 
 /** Returns the point at the given fractions of the element's width and height, once it has stopped moving. */
 export async function getPoint(locator: Locator, xFraction = 0.5, yFraction = 0.5): Promise<Point> {
@@ -49,6 +51,7 @@ export class Touchscreen {
     }
     // Chromium delivers moves once a frame, so the last one needs a frame before the fingers lift.
     await this.page.evaluate(() => new Promise(requestAnimationFrame));
+    await this.page.waitForTimeout(RELEASE_DELAY_MS);
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 }
